@@ -1,0 +1,4 @@
+export * from './auth'
+export * from './profile'
+export * from './team'
+export * from './termsHistory'

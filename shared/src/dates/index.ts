@@ -1,0 +1,5 @@
+export * from './businessDays'
+export * from './calendarDate'
+export * from './dateLabels'
+export * from './dueRule'
+export * from './keyDates'

@@ -1,0 +1,4 @@
+export * from './deal'
+export * from './dealChanges'
+export * from './dealFile'
+export * from './stages'

@@ -1,0 +1,6 @@
+export * from './applyEdit'
+export * from './change'
+export * from './fieldStamps'
+export * from './fileRows'
+export * from './kindRules'
+export * from './recordKinds'

@@ -1,0 +1,12 @@
+const wholeDollars = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 })
+const withCents = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 })
+
+/** For display: "$410,000", rounded to whole dollars. */
+export function formatMoney(amount: number): string {
+  return `$${wholeDollars.format(amount)}`
+}
+
+/** For an input: "410,000" or "1,250.50", which reads back as the same amount. */
+export function amountAsTyped(amount: number): string {
+  return (Number.isInteger(amount) ? wholeDollars : withCents).format(amount)
+}
