@@ -1,0 +1,2 @@
+@rem npm scripts start servers with `exec`, so that signals reach them. Windows has no such command.
+@%*
