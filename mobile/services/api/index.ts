@@ -1,0 +1,4 @@
+export * from './ApiError'
+export * from './authApi'
+export * from './signedInApi'
+export * from './transport'

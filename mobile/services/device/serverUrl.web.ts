@@ -1,0 +1,1 @@
+export const serverUrl: typeof import('./serverUrl').serverUrl = () => window.location.origin

@@ -1,0 +1,3 @@
+export * from './DeviceStorage'
+export * from './StorageError'
+export * from './types'
