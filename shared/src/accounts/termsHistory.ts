@@ -24,3 +24,8 @@ export function withTermsChange<Terms extends DatedTerms>(
   )
   return [...earlier, change]
 }
+
+/** No change starts in the future, so these are the terms in force now. */
+export function latestTerms<Terms extends DatedTerms>(history: readonly Terms[]): Terms {
+  return termsOn(history, '9999-12-31')
+}

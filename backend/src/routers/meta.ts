@@ -1,0 +1,18 @@
+import * as z from 'zod'
+import { pingDatabase } from '../repositories/housekeeping'
+import type { Router } from './router'
+
+const open = { tags: ['Server'], security: [] }
+
+export const metaRouter: Router = async (app, { context }) => {
+  app.get(
+    '/health',
+    { schema: { ...open, response: { 200: z.object({ status: z.literal('ok') }) } } },
+    async () => {
+      await pingDatabase(context.db)
+      return { status: 'ok' as const }
+    },
+  )
+
+  app.get('/openapi.json', { schema: open }, async () => app.swagger())
+}

@@ -1,0 +1,5 @@
+export * from './accounts'
+export * from './apiClient'
+export * from './testClock'
+export * from './testDatabase'
+export * from './testServer'
