@@ -1,0 +1,2 @@
+export * from './agendaGroups'
+export * from './agendaOrder'
