@@ -1,0 +1,38 @@
+import { useNavigation } from 'expo-router'
+import { usePreventRemove } from 'expo-router/react-navigation'
+import { useEffect, useRef } from 'react'
+import { holdPageExit } from '@/services/device/pageExit'
+import { confirmDiscard } from '../overlay/dialogs'
+
+/**
+ * Asks before a changed form is left, whichever way. After a save or a delete, call the returned
+ * function and then navigate: `allowLeaving(); goBack()`.
+ */
+export function useLeaveGuard(isDirty: boolean): () => void {
+  const navigation = useNavigation()
+  const allowed = useRef(false)
+  const releasePage = useRef(() => {})
+
+  function allowLeaving() {
+    allowed.current = true
+    releasePage.current()
+  }
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (!allowed.current && !(await confirmDiscard())) return
+    allowLeaving()
+    navigation.dispatch(data.action)
+  })
+
+  useEffect(() => {
+    if (!isDirty || allowed.current) return
+    releasePage.current = holdPageExit(async (proceed) => {
+      if (!(await confirmDiscard())) return
+      allowed.current = true
+      proceed()
+    })
+    return releasePage.current
+  }, [isDirty])
+
+  return allowLeaving
+}

@@ -1,0 +1,28 @@
+import { useRef } from 'react'
+import { Platform, ScrollView, type ScrollViewProps, TextInput } from 'react-native'
+import { spacing } from '@/constants'
+
+/** Scrolls the focused field back into view when the keyboard takes part of its height. */
+export function FieldScroll(props: ScrollViewProps) {
+  const scroll = useRef<ScrollView>(null)
+  const offset = useRef(0)
+
+  function revealFocusedField() {
+    const field = TextInput.State.currentlyFocusedInput()
+    scroll.current?.getNativeScrollRef()?.measureInWindow((_x, top, _width, height) => {
+      field?.measureInWindow((_fieldX, fieldTop, _fieldWidth, fieldHeight) => {
+        const hidden = fieldTop + fieldHeight + spacing.xl - (top + height)
+        if (hidden > 0) scroll.current?.scrollTo({ y: offset.current + hidden })
+      })
+    })
+  }
+
+  // A browser does this itself.
+  const phoneProps: ScrollViewProps | false = Platform.OS !== 'web' && {
+    onLayout: revealFocusedField,
+    onScroll: ({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y),
+    scrollEventThrottle: 32,
+    keyboardDismissMode: 'interactive',
+  }
+  return <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" {...phoneProps} {...props} />
+}

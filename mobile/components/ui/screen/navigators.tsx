@@ -1,0 +1,43 @@
+import type { BottomTabNavigationOptions } from 'expo-router/js-tabs'
+import type { ReactElement } from 'react'
+import { Platform } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { fonts } from '@/constants'
+import { Icon, type IconName } from '../Icon'
+import { useColors } from '../theme'
+import { PauseWhenHidden } from './PauseWhenHidden'
+
+const TAB_BAR_HEIGHT = 58
+
+const screenLayout = ({ children }: { children: ReactElement }) =>
+  Platform.OS === 'web' ? <PauseWhenHidden>{children}</PauseWhenHidden> : children
+
+/** For every `Stack`. Screens draw their own header. */
+export const stackProps = {
+  screenLayout,
+  screenOptions: { headerShown: false, freezeOnBlur: true },
+}
+
+export function useTabsProps() {
+  const colors = useColors()
+  const { bottom } = useSafeAreaInsets()
+  const screenOptions: BottomTabNavigationOptions = {
+    ...stackProps.screenOptions,
+    tabBarHideOnKeyboard: true,
+    tabBarLabelPosition: 'below-icon',
+    tabBarInactiveTintColor: colors.secondary,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+    tabBarLabelStyle: { fontFamily: fonts.strong, fontSize: 12, lineHeight: 16 },
+    tabBarBadgeStyle: { fontFamily: fonts.strong, color: colors.onFill },
+  }
+  return { screenLayout, screenOptions }
+}
+
+export function tabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={icon} size={22} tone={focused ? 'accent' : 'secondary'} />
+    ),
+  }
+}
