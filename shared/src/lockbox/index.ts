@@ -1,1 +1,2 @@
 export * from './lockboxCode'
+export * from './lockboxText'

@@ -1,5 +1,6 @@
 import * as z from 'zod'
 import type { Instant } from '../dates'
+import type { Stage } from '../deals/stages'
 import { bodyObject, idField, instantField, lineField } from '../validation'
 
 export const lockboxCodeSchema = z.object({
@@ -7,6 +8,8 @@ export const lockboxCodeSchema = z.object({
   dealId: z.string(),
   /** Left out while the code is not valid. */
   code: z.string().optional(),
+  /** Set when the server's secret has changed, so that the digits must be entered again. */
+  unreadable: z.literal(true).optional(),
   locationNote: z.string(),
   validFrom: z.string(),
   validUntil: z.string(),
@@ -19,6 +22,8 @@ export type LockboxCode = z.infer<typeof lockboxCodeSchema>
 export const lockboxListSchema = z.object({ codes: z.array(lockboxCodeSchema) })
 
 export const NOT_A_CODE = 'Enter a code of 4 to 8 digits.'
+export const VALID_FROM_REQUIRED = 'Enter when the code starts to work.'
+export const VALID_UNTIL_REQUIRED = 'Enter when the code stops working.'
 export const VALIDITY_BACKWARDS = 'Valid until must be after valid from.'
 
 export const lockboxFields = {
@@ -40,10 +45,19 @@ export const lockboxPatchSchema = bodyObject({
 
 export type LockboxPatch = z.infer<typeof lockboxPatchSchema>
 
-export function validityAt(
-  { validFrom, validUntil }: Pick<LockboxCode, 'validFrom' | 'validUntil'>,
-  now: Instant,
-): 'upcoming' | 'valid' | 'expired' {
+export type ValidityWindow = Pick<LockboxCode, 'validFrom' | 'validUntil'>
+export type Validity = 'upcoming' | 'valid' | 'expired'
+
+export function runsForwards({ validFrom, validUntil }: ValidityWindow): boolean {
+  return validFrom < validUntil
+}
+
+export function validityAt({ validFrom, validUntil }: ValidityWindow, now: Instant): Validity {
   if (now < validFrom) return 'upcoming'
   return now > validUntil ? 'expired' : 'valid'
+}
+
+/** Closing a deal removes its codes, and it takes no more. */
+export function keepsLockboxCodes(stage: Stage): boolean {
+  return stage !== 'closed'
 }

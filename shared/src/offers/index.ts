@@ -1,3 +1,6 @@
 export * from './counter'
 export * from './offer'
+export * from './offerActions'
 export * from './offerChanges'
+export * from './offerLabels'
+export * from './ranking'
