@@ -59,8 +59,8 @@ const zones = [
   },
   {
     target: 'backend/src/core',
-    from: ['cli', ...BACKEND_LAYERS].map((layer) => `backend/src/${layer}`),
-    message: 'Every layer may use core, so core uses none.',
+    from: ['cli', 'routers', 'services', 'repositories'].map((layer) => `backend/src/${layer}`),
+    message: 'Every layer may use core, so core knows none but the database.',
   },
 ]
 
@@ -100,6 +100,7 @@ export default defineConfig(
       'import/no-named-as-default-member': 'off',
     },
   },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
     // Only in the app are settings replaced by name at build time.
     ignores: ['mobile/**'],

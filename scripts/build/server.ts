@@ -24,6 +24,7 @@ export const server: BuildStep = {
       target: 'node20',
       // An installed package brings the root's dependencies, and not those of its workspaces.
       external: Object.keys(manifest.dependencies),
+      banner: { js: '#!/usr/bin/env node' },
       logLevel: 'warning',
     })
     chmodSync(CLI, 0o755)
