@@ -1,3 +1,4 @@
+import type { RecordKind } from '@agent-deal/shared'
 import type { Kysely } from 'kysely'
 
 // Columns keep to what SQLite and PostgreSQL share: booleans are 0 or 1, JSON is text, and
@@ -50,6 +51,32 @@ export interface ServerFactsTable {
   value: string
 }
 
+/** Every synced row, of every kind. A deleted row stays as a marker, with its nullable columns null. */
+export interface RecordsTable {
+  id: string
+  ownerId: string
+  kind: RecordKind
+  dealId: string | null
+  /** The owner's stamp of the transaction that last changed it. */
+  stamp: number
+  /** JSON of the row, exactly as the API returns it. */
+  content: string | null
+  /** JSON of its `FieldStamps`. */
+  fieldStamps: string | null
+}
+
+export interface OwnerStampsTable {
+  ownerId: string
+  stamp: number
+}
+
+export interface AnsweredEditsTable {
+  ownerId: string
+  id: string
+  /** JSON of the refusal, or null if the edit was applied. */
+  refusal: string | null
+}
+
 export interface Database {
   brokerages: BrokeragesTable
   users: UsersTable
@@ -57,6 +84,9 @@ export interface Database {
   links: LinksTable
   attempts: AttemptsTable
   serverFacts: ServerFactsTable
+  records: RecordsTable
+  ownerStamps: OwnerStampsTable
+  answeredEdits: AnsweredEditsTable
 }
 
 /** The database, or a transaction on it. */

@@ -1,6 +1,8 @@
 import { authRouter } from './auth'
 import { metaRouter } from './meta'
+import { recordsRouter } from './records'
 import type { Router } from './router'
+import { syncRouter } from './sync'
 import { teamRouter } from './team'
 
-export const routers: Router[] = [metaRouter, authRouter, teamRouter]
+export const routers: Router[] = [metaRouter, authRouter, teamRouter, recordsRouter, syncRouter]

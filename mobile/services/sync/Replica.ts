@@ -201,7 +201,7 @@ export class Replica {
     const decided = [...sent.accepted, ...sent.refused.map(({ edit }) => edit)]
 
     let page = sent.pull
-    for (; page.hasMore; page = await pullSince(api, page.cursor)) {
+    for (; page.hasMore; page = await pullSince(api, page.cursor, true)) {
       this.rebuild(this.rows.merge(page, this.options.now()))
       await this.rows.save()
     }

@@ -9,10 +9,13 @@ import {
 } from '@agent-deal/shared'
 import * as z from 'zod'
 import { ApiError, refusalIn, type Requester } from '../api'
-import type { QueuedEdit, Refused } from './queuedEdit'
+import { dependsOn, type QueuedEdit, type Refused } from './queuedEdit'
 
 /** At three bytes a character this stays under 1 MB, a common limit in reverse proxies. */
 const BATCH_CHARACTERS = 300_000
+
+/** A full page over a weak signal can need longer than the usual timeout. */
+const FULL_PAGE_TIMEOUT_MS = 120_000
 
 /** The server validated the rows as it stored them, so only the envelope is checked here. */
 const pullReply = pullSchema.extend(
@@ -33,8 +36,9 @@ export interface Exchange {
   pull: Pull
 }
 
-export function pullSince(api: Requester, since: string | undefined): Promise<Pull> {
-  return api({ url: '/sync', params: { since } }, pullReply)
+export function pullSince(api: Requester, since: string | undefined, patient = false) {
+  const timeout = patient || !since ? FULL_PAGE_TIMEOUT_MS : undefined
+  return api({ url: '/sync', params: { since }, timeout }, pullReply)
 }
 
 /** Sends the front of the queue, then pulls. */
@@ -82,15 +86,21 @@ async function sendAlone(api: Requester, edit: QueuedEdit): Promise<EditResult> 
 
 const WORTH_RETRYING: Refusal['reason'][] = ['unauthorized', 'disabled', 'rate_limited']
 
+/** The row is gone, and this device deletes it too, so there is nothing to tell the agent. */
+function isMoot(edit: QueuedEdit, { reason }: Refusal, deletes: QueuedEdit[]) {
+  const gone = reason === 'deleted' || (reason === 'not_found' && edit.method === 'DELETE')
+  return gone && deletes.some((deletion) => dependsOn(edit, deletion))
+}
+
 function sortOutcomes(edits: QueuedEdit[], results: EditResult[]) {
   const accepted: QueuedEdit[] = []
   const refused: Refused[] = []
+  const deletes = edits.filter(({ method }) => method === 'DELETE')
   for (const [index, edit] of edits.entries()) {
     const result = results[index]
     if (!result) break
     const refusal = refusalIn(result.status, result.body)
-    const alreadyGone = edit.method === 'DELETE' && refusal?.reason === 'not_found'
-    if (result.status < 300 || alreadyGone) accepted.push(edit)
+    if (result.status < 300 || (refusal && isMoot(edit, refusal, deletes))) accepted.push(edit)
     else if (refusal && !WORTH_RETRYING.includes(refusal.reason)) refused.push({ edit, refusal })
     else break
   }

@@ -62,7 +62,7 @@ function nameOf(row: Partial<Row> | object): string {
   return title ?? buyerLabel ?? address ?? type ?? ''
 }
 
-/** A row that was never created can't take its later edits or its children. */
-export function dependsOn(edit: QueuedEdit, create: QueuedEdit): boolean {
-  return [edit.rowId, edit.dealId, edit.body?.offerId].includes(create.rowId)
+/** Whether `edit` is to the other edit's row, or to a child of that row. */
+export function dependsOn(edit: QueuedEdit, other: QueuedEdit): boolean {
+  return [edit.rowId, edit.dealId, edit.body?.offerId].includes(other.rowId)
 }

@@ -1,8 +1,5 @@
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely'
-
-const required = (column: ColumnDefinitionBuilder) => column.notNull()
-const key = (column: ColumnDefinitionBuilder) => column.notNull().primaryKey()
-const user = (column: ColumnDefinitionBuilder) => column.notNull().references('users.id')
+import type { Kysely } from 'kysely'
+import { key, required, user } from './columns'
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema

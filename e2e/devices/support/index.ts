@@ -1,0 +1,3 @@
+export * from './DeviceDisk'
+export * from './network'
+export * from './TestDevice'
