@@ -2,6 +2,7 @@ import { RefusalError } from '@agent-deal/shared'
 import { Command } from 'commander'
 import { OperatorError } from '../core/OperatorError'
 import { addAccountCommands } from './accountCommands'
+import { addDataCommands } from './dataCommands'
 
 const program = new Command('agent-deal').description(
   "Runs and looks after a brokerage's Agent Deal server. Settings are environment variables.",
@@ -14,6 +15,7 @@ program
   .action(async () => (await import('./serve')).serve())
 
 addAccountCommands(program)
+addDataCommands(program)
 
 try {
   await program.parseAsync()

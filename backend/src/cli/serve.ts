@@ -14,6 +14,9 @@ export async function serve() {
   const isEmpty = (await listBrokerages(server.db)).length === 0
   closeOnSignal(server)
   console.log(`Ready on ${server.url}`)
+  if (!server.context.config.publicUrl) {
+    console.log('PUBLIC_URL is not set, so invite and reset links start with that address.')
+  }
   if (isEmpty) {
     console.log(
       'There is no brokerage yet. In another terminal, create one and its first admin:\n' +

@@ -4,6 +4,12 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 /** From SQLite, PostgreSQL and the file system. */
 const DISK_FULL_CODES = new Set(['SQLITE_FULL', '53100', 'ENOSPC'])
 
+/** A full disk aborts the transaction, so it may come as the cause of a later error. */
+function isDiskFull(error: unknown): boolean {
+  if (!(error instanceof Error)) return false
+  return DISK_FULL_CODES.has((error as NodeJS.ErrnoException).code ?? '') || isDiskFull(error.cause)
+}
+
 const FRAMEWORK_MESSAGES: Record<string, string> = {
   FST_ERR_CTP_INVALID_JSON_BODY: 'The body is not valid JSON.',
   FST_ERR_CTP_INVALID_MEDIA_TYPE: "This route doesn't take that Content-Type.",
@@ -30,7 +36,7 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   if (refusal) return reply.code(REFUSAL_STATUS[refusal.reason]).send(refusal)
 
   request.log.error({ req: request, err: error }, 'Request failed')
-  if (DISK_FULL_CODES.has(error.code)) {
+  if (isDiskFull(error)) {
     const message = "The server's disk is full, so this was not saved. Tell your brokerage."
     return reply.code(507).send({ message })
   }

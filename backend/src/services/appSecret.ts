@@ -4,11 +4,11 @@ import type { Config } from '../core/config'
 import { OperatorError } from '../core/OperatorError'
 import { deriveKey, randomToken } from '../core/secrets'
 import type { Db } from '../db'
-import { findFact, settleFact } from '../repositories/serverFacts'
+import { findFact, setFact, settleFact } from '../repositories/serverFacts'
 
 const secretFile = (config: Config) => join(config.dataDir, 'app-secret')
 
-export const fingerprintOf = (secret: string) => deriveKey(secret, 'fingerprint').toString('hex')
+const fingerprintOf = (secret: string) => deriveKey(secret, 'fingerprint').toString('hex')
 
 function givenSecret(config: Config): string | undefined {
   if (config.appSecret) return config.appSecret
@@ -16,7 +16,7 @@ function givenSecret(config: Config): string | undefined {
   return readFileSync(secretFile(config), 'utf8').trim() || undefined
 }
 
-export function givenOrNewSecret(config: Config): string {
+function givenOrNewSecret(config: Config): string {
   const given = givenSecret(config)
   if (given) return given
   const secret = randomToken()
@@ -41,4 +41,18 @@ export async function loadAppSecret(config: Config, db: Db): Promise<string> {
       "in the file app-secret in the first server's DATA_DIR unless you chose your own. If it is " +
       'lost, run the replace-secret command.',
   )
+}
+
+/** Ties the database to the configured secret, or to a new one if none is configured. */
+export async function replaceAppSecret(config: Config, db: Db): Promise<void> {
+  const fingerprint = fingerprintOf(givenOrNewSecret(config))
+  if ((await findFact(db, 'secretFingerprint')) === fingerprint) {
+    throw new OperatorError(
+      'The database already uses this secret. First set a new APP_SECRET, or remove the file ' +
+        'app-secret from DATA_DIR.',
+    )
+  }
+  await db.transaction().execute(async (trx) => {
+    await setFact(trx, 'secretFingerprint', fingerprint)
+  })
 }

@@ -1,5 +1,6 @@
 export * from './accounts'
 export * from './apiClient'
+export * from './mailServer'
 export * from './testClock'
 export * from './testDatabase'
 export * from './testServer'

@@ -43,7 +43,7 @@ async function inMemoryDatabase() {
 /** The real server on loopback: in memory, or on a new PostgreSQL database if one is on offer. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const { dataDir, webDir, clock, env } = options
-  const needsDatabase = !dataDir && !env?.DATABASE_URL
+  const needsDatabase = !(dataDir ?? env?.DATA_DIR ?? env?.DATABASE_URL)
   const postgres = needsDatabase && TEST_DATABASE_URL ? await createTestDatabase() : undefined
   const config = loadConfig({
     PORT: '0',
