@@ -22,8 +22,9 @@ export async function runNode(args: string[], options: SpawnOptions = {}): Promi
 }
 
 /** Offline, Expo asks its own servers for nothing and needs no account. */
-export function runExpo(args: string[], env: NodeJS.ProcessEnv = {}): Promise<void> {
+export function runExpo(args: string[], env: NodeJS.ProcessEnv = {}, signal?: AbortSignal) {
   return runNode([binOf('expo'), ...args], {
+    signal,
     cwd: MOBILE,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   })

@@ -14,6 +14,11 @@ program
   // Imported here so that the other commands start without loading the web framework.
   .action(async () => (await import('./serve')).serve())
 
+program
+  .command('demo')
+  .description('run the server on a throw-away database with a sample brokerage')
+  .action(async () => void (await (await import('./demo')).demo()))
+
 addAccountCommands(program)
 addDataCommands(program)
 
