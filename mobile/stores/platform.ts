@@ -8,7 +8,7 @@ export interface Platform {
   http: CreateAxiosDefaults
   keyValueStore: KeyValueStore
   tokenVault: TokenVault
-  now(): number
-  newId(): string
+  now: () => number
+  newId: () => string
   later: Later
 }

@@ -51,11 +51,11 @@ export async function upsertRecords(db: Db, records: RecordsTable[]): Promise<vo
       .onConflict((conflict) =>
         conflict
           .column('id')
-          .doUpdateSet(({ ref }) => ({
-            dealId: ref('excluded.dealId'),
-            stamp: ref('excluded.stamp'),
-            content: ref('excluded.content'),
-            fieldStamps: ref('excluded.fieldStamps'),
+          .doUpdateSet((row) => ({
+            dealId: row.ref('excluded.dealId'),
+            stamp: row.ref('excluded.stamp'),
+            content: row.ref('excluded.content'),
+            fieldStamps: row.ref('excluded.fieldStamps'),
           }))
           .whereRef('records.ownerId', '=', 'excluded.ownerId'),
       )

@@ -48,8 +48,8 @@ export interface HeldChanges {
   /** Rejects if the changes could not be written to the device. */
   saved: Promise<void>
   /** False if the hold had already ended, and the changes stand. */
-  undo(): Promise<boolean>
-  keep(): void
+  undo: () => Promise<boolean>
+  keep: () => void
 }
 
 interface ReplicaOptions {

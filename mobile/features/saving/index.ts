@@ -1,0 +1,2 @@
+export * from './saveChanges'
+export * from './WithDeal'
