@@ -1,2 +1,3 @@
+export * from './useHasNoNetwork'
 export * from './useNow'
 export * from './useToday'

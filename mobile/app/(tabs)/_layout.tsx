@@ -1,14 +1,20 @@
 import { Tabs } from 'expo-router/js-tabs'
 import { tabOptions, useTabsProps } from '@/components/ui'
+import { useRole } from '@/features/account'
 
 export default function TabsLayout() {
+  const isAdmin = useRole() === 'admin'
   return (
     <Tabs {...useTabsProps()}>
-      <Tabs.Screen name="index" options={tabOptions('Deals', 'house')} />
-      <Tabs.Screen name="agenda" options={tabOptions('Agenda', 'calendarCheck')} />
-      <Tabs.Screen name="capture" options={tabOptions('Capture', 'camera')} />
-      <Tabs.Screen name="earnings" options={tabOptions('Earnings', 'wallet')} />
-      <Tabs.Screen name="team" options={tabOptions('Team', 'users')} />
+      <Tabs.Protected guard={!isAdmin}>
+        <Tabs.Screen name="index" options={tabOptions('Deals', 'house')} />
+        <Tabs.Screen name="agenda" options={tabOptions('Agenda', 'calendarCheck')} />
+        <Tabs.Screen name="capture" options={tabOptions('Capture', 'camera')} />
+        <Tabs.Screen name="earnings" options={tabOptions('Earnings', 'wallet')} />
+      </Tabs.Protected>
+      <Tabs.Protected guard={isAdmin}>
+        <Tabs.Screen name="team" options={tabOptions('Team', 'users')} />
+      </Tabs.Protected>
       <Tabs.Screen name="settings" options={tabOptions('Settings', 'settings')} />
     </Tabs>
   )

@@ -1,5 +1,5 @@
-import { Screen } from '@/components/ui'
+import { SettingsScreen } from '@/features/account'
 
 export default function SettingsTab() {
-  return <Screen title="Settings" />
+  return <SettingsScreen />
 }

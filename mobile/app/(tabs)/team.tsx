@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui'
-
-export default function TeamTab() {
-  return <Screen title="Team" />
-}
+export { TeamScreen as default } from '@/features/team'

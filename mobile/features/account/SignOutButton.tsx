@@ -1,0 +1,37 @@
+import { countOf } from '@agent-deal/shared'
+import { useState } from 'react'
+import { Button, confirm, showToast } from '@/components/ui'
+import { records, session, unsentWork } from '@/stores'
+
+function describeUnsentWork(): string {
+  const { edits } = unsentWork()
+  return edits > 0 ? countOf(edits, 'change') : ''
+}
+
+async function signOut() {
+  records.endHolds()
+  if (describeUnsentWork() && !records.store.getState().problem) await records.sync()
+  const unsent = describeUnsentWork()
+  const agreed =
+    !unsent ||
+    (await confirm({
+      title: 'Sign out and lose unsent work?',
+      message: `Not sent yet: ${unsent}. Signing out clears this device, so connect and let it sync first to keep that work.`,
+      confirmLabel: 'Sign out anyway',
+      cancelLabel: 'Stay signed in',
+      destructive: true,
+    }))
+  if (agreed) await session.signOut()
+}
+
+export function SignOutButton() {
+  const [busy, setBusy] = useState(false)
+  async function onPress() {
+    setBusy(true)
+    await signOut().catch((error: Error) => showToast({ message: error.message }))
+    setBusy(false)
+  }
+  return (
+    <Button label="Sign out" variant="secondary" icon="logOut" loading={busy} onPress={onPress} />
+  )
+}

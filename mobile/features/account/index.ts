@@ -1,0 +1,7 @@
+export * from './AppGate'
+export * from './ForgotPasswordScreen'
+export * from './NotFoundScreen'
+export * from './SetPasswordScreen'
+export * from './SettingsScreen'
+export * from './SignInScreen'
+export * from './useRole'

@@ -1,0 +1,2 @@
+export * from './SyncBanners'
+export * from './SyncStatus'

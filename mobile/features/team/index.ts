@@ -1,0 +1,2 @@
+export * from './BrokerageSection'
+export * from './TeamScreen'
