@@ -1,0 +1,5 @@
+export { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+export * from './app'
+export { device, setAppState } from './device'
+export * from './pickers'
+export * from './server'
