@@ -77,6 +77,17 @@ export interface AnsweredEditsTable {
   refusal: string | null
 }
 
+/** A deleted code stays as a marker, with its nullable columns null. */
+export interface LockboxCodesTable {
+  id: string
+  ownerId: string
+  dealId: string | null
+  /** The encrypted digits. Also null once the secret that opened them has been replaced. */
+  sealedCode: string | null
+  /** JSON of the other fields and their `FieldStamps`. */
+  details: string | null
+}
+
 export interface Database {
   brokerages: BrokeragesTable
   users: UsersTable
@@ -84,6 +95,7 @@ export interface Database {
   links: LinksTable
   attempts: AttemptsTable
   serverFacts: ServerFactsTable
+  lockboxCodes: LockboxCodesTable
   records: RecordsTable
   ownerStamps: OwnerStampsTable
   answeredEdits: AnsweredEditsTable

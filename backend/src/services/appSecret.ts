@@ -4,6 +4,7 @@ import type { Config } from '../core/config'
 import { OperatorError } from '../core/OperatorError'
 import { deriveKey, randomToken } from '../core/secrets'
 import type { Db } from '../db'
+import { eraseAllDigits } from '../repositories/lockboxCodes'
 import { findFact, setFact, settleFact } from '../repositories/serverFacts'
 
 const secretFile = (config: Config) => join(config.dataDir, 'app-secret')
@@ -54,5 +55,6 @@ export async function replaceAppSecret(config: Config, db: Db): Promise<void> {
   }
   await db.transaction().execute(async (trx) => {
     await setFact(trx, 'secretFingerprint', fingerprint)
+    await eraseAllDigits(trx)
   })
 }

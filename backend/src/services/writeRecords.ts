@@ -1,5 +1,6 @@
-import type { Instant } from '@agent-deal/shared'
+import { type Instant, keepsLockboxCodes } from '@agent-deal/shared'
 import type { DataContext } from '../core/context'
+import { removeCodesOfDeals } from '../repositories/lockboxCodes'
 import { raiseStamp, upsertRecords } from '../repositories/records'
 import { OwnerRecords } from './OwnerRecords'
 
@@ -23,4 +24,14 @@ export function writeRecords<Result>(
 }
 
 /** Pages and lockbox codes are never synced, but go with their document or deal. */
-async function dropUnsyncedRows(_records: OwnerRecords) {}
+async function dropUnsyncedRows(records: OwnerRecords) {
+  await removeCodesOfDeals(records.db, dealsLosingCodes(records))
+}
+
+function dealsLosingCodes({ written, removed }: OwnerRecords) {
+  const deleted = removed.filter(({ kind }) => kind === 'deals')
+  const closed = [...written.values()]
+    .map(({ row }) => row)
+    .filter((row) => 'stage' in row && !keepsLockboxCodes(row.stage))
+  return [...deleted, ...closed].map(({ id }) => id)
+}
