@@ -11,7 +11,7 @@ export interface Check {
   run(report: string): Promise<void>
 }
 
-const TYPED_FOLDERS = ['shared', 'backend', 'mobile', 'scripts', 'e2e', 'bench']
+const TYPED_FOLDERS = ['shared', 'backend', 'mobile', 'mobile/test', 'scripts', 'e2e', 'bench']
 
 const { TEST_DATABASE_URL } = process.env
 
