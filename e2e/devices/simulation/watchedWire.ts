@@ -1,5 +1,10 @@
 import type { Batch, BatchReply } from '@agent-deal/shared'
-import { type AxiosAdapter, type AxiosError, getAdapter } from 'axios'
+import {
+  type AxiosAdapter,
+  type AxiosError,
+  getAdapter,
+  type InternalAxiosRequestConfig,
+} from 'axios'
 import type { TestClock, TestServer, TestUser } from '../../../backend/test/support'
 import type { Ledger } from './Ledger'
 
@@ -22,25 +27,41 @@ const SAFEGUARDS = {
 export type Safeguard = keyof typeof SAFEGUARDS
 
 /** Reaches the real server, and tells the ledger of its answer to each edit. */
-export function watchedWire({ server, clock, without }: World, ledger: Ledger): AxiosAdapter {
+export function watchedWire(
+  { server, clock, agent, without }: World,
+  ledger: Ledger,
+): AxiosAdapter {
   const http = getAdapter('http')
+  const lastChange = async () => {
+    const records = server.db.selectFrom('records').where('ownerId', '=', agent.id)
+    return (await records.select('stamp').orderBy('stamp', 'desc').executeTakeFirst())?.stamp
+  }
+
   return async (request) => {
     // Keeps the server's stamp equal to the clock, which the ledger relies on.
     clock.advance(10)
     if (without) await SAFEGUARDS[without](server)
+    const editIds = editIdsIn(request)
+    const onlyRepeats = editIds.every((id) => ledger.arrivals.has(id))
+    const changedBefore = await lastChange()
     const delivered = http(request)
     const reply = await delivered.catch((error: AxiosError) => error.response)
     if (!reply || reply.status === 401) return delivered
 
+    if (reply.status >= 500) ledger.wireFaults.push(`The server answered ${reply.status}`)
+    if (onlyRepeats && changedBefore !== (await lastChange())) {
+      ledger.wireFaults.push('An edit was applied twice')
+    }
+    const { results } = JSON.parse((reply.data as string) || '{}') as Partial<BatchReply>
     const serverTime = new Date(clock.now()).toISOString()
-    const editId = request.headers.get('idempotency-key')
-    if (editId) ledger.noteArrival(String(editId), reply.status, serverTime)
-    if (request.url === '/sync' && request.data) {
-      const { results } = JSON.parse(reply.data as string) as Partial<BatchReply>
-      for (const [index, { id }] of (JSON.parse(request.data) as Batch).edits.entries()) {
-        ledger.noteArrival(id, results?.[index]?.status ?? reply.status, serverTime)
-      }
+    for (const [index, id] of editIds.entries()) {
+      ledger.noteArrival(id, results?.[index]?.status ?? reply.status, serverTime)
     }
     return delivered
   }
+}
+
+function editIdsIn({ url, data, headers }: InternalAxiosRequestConfig): string[] {
+  if (url === '/sync' && data) return (JSON.parse(data) as Batch).edits.map(({ id }) => id)
+  return headers.has('idempotency-key') ? [String(headers.get('idempotency-key'))] : []
 }
