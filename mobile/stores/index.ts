@@ -3,6 +3,7 @@ import { uuid } from 'expo-modules-core'
 import { useStore } from 'zustand'
 import { keyValueStore } from '@/services/device/keyValueStore'
 import { isInForeground, watchLifecycle } from '@/services/device/lifecycle'
+import { pageFiles } from '@/services/device/pageFiles'
 import { serverUrl } from '@/services/device/serverUrl'
 import { tokenVault } from '@/services/device/tokenVault'
 import { createStores } from './createStores'
@@ -12,16 +13,18 @@ import type { SessionState } from './session'
 export type { RecordsState, SessionState }
 export { ApiError } from '@/services/api'
 export type { QueuedEdit, RefusedChange } from '@/services/sync'
+export type { Filing, LocalDocument } from '@/services/uploads'
 
 /** While the app is open, how often it looks for changes made elsewhere. */
 const POLL_MS = 60_000
 
 export const newId = (): string => uuid.v4()
 
-export const { session, records, api, unsentWork } = createStores({
+export const { session, records, uploads, api, unsentWork } = createStores({
   http: { baseURL: `${serverUrl()}/api` },
   keyValueStore,
   tokenVault,
+  pageFiles,
   now: () => Date.now(),
   newId,
   later(ms, task) {
@@ -61,4 +64,9 @@ export function useRecords<Slice>(select: (state: RecordsState) => Slice): Slice
 
 export function useDealFile(dealId: string): DealFile | undefined {
   return useRecords((state) => state.files.get(dealId))
+}
+
+/** The documents whose pages are still on this device, oldest first. */
+export function useLocalDocuments() {
+  return useStore(uploads.store, (state) => state.documents)
 }

@@ -1,6 +1,7 @@
 import type { CreateAxiosDefaults } from 'axios'
 import type { KeyValueStore, TokenVault } from '@/services/storage'
 import type { Later } from '@/services/sync'
+import type { PageFiles } from '@/services/uploads'
 
 /** All that the stores take from the device, so that tests and benchmarks can run them in Node. */
 export interface Platform {
@@ -8,6 +9,7 @@ export interface Platform {
   http: CreateAxiosDefaults
   keyValueStore: KeyValueStore
   tokenVault: TokenVault
+  pageFiles: PageFiles
   now: () => number
   newId: () => string
   later: Later

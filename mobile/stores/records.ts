@@ -6,7 +6,10 @@ export type RecordsState = ReplicaState
 export type Records = ReturnType<typeof createRecords>
 
 /** The signed-in user's records, and the only way to change them. */
-export function createRecords(currentReplica: () => Replica | undefined) {
+export function createRecords(
+  currentReplica: () => Replica | undefined,
+  onSaved: (changes: Change[]) => Promise<void>,
+) {
   function replica() {
     const current = currentReplica()
     if (!current) throw new Error('You were signed out. Sign in again.')
@@ -16,7 +19,10 @@ export function createRecords(currentReplica: () => Replica | undefined) {
   return {
     store: createStore<RecordsState>(() => NO_RECORDS),
     /** Rejects with a `RefusalError` if a rule refuses, or a `StorageError`. */
-    save: async (changes: Change[]) => replica().save(changes),
+    async save(changes: Change[]) {
+      await replica().save(changes)
+      await onSaved(changes)
+    },
     hold: (changes: Change[], onHoldEnd: () => void) => replica().hold(changes, onHoldEnd),
     endHolds: () => currentReplica()?.endHolds(),
     dismissRefused: async (id: string) => replica().dismissRefused(id),

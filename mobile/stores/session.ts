@@ -106,9 +106,15 @@ export function createSession(platform: Platform, hooks: SessionHooks) {
     close({ status: 'signedOut', message })
     return inTurn(async () => {
       await forgetAccount()
-      if (clearUnsentOf) await disk.folder(`unsent/${clearUnsentOf}`).clear()
+      if (clearUnsentOf) await clearUnsent(clearUnsentOf)
       await revokeToken()
     })
+  }
+
+  async function clearUnsent(userId: string) {
+    await disk.folder(`unsent/${userId}`).clear()
+    const pages = platform.pageFiles(userId)
+    await pages.remove(await pages.names())
   }
 
   /** Telling the server is best effort: signing out must hold with no connection. */

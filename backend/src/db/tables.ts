@@ -77,6 +77,13 @@ export interface AnsweredEditsTable {
   refusal: string | null
 }
 
+export interface PagesTable {
+  documentId: string
+  /** From 1. */
+  number: number
+  jpeg: Buffer
+}
+
 /** A deleted code stays as a marker, with its nullable columns null. */
 export interface LockboxCodesTable {
   id: string
@@ -99,6 +106,7 @@ export interface Database {
   records: RecordsTable
   ownerStamps: OwnerStampsTable
   answeredEdits: AnsweredEditsTable
+  pages: PagesTable
 }
 
 /** The database, or a transaction on it. */

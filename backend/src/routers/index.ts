@@ -1,4 +1,5 @@
 import { authRouter } from './auth'
+import { documentsRouter } from './documents'
 import { lockboxRouter } from './lockbox'
 import { metaRouter } from './meta'
 import { recordsRouter } from './records'
@@ -11,6 +12,7 @@ export const routers: Router[] = [
   authRouter,
   teamRouter,
   recordsRouter,
+  documentsRouter,
   lockboxRouter,
   syncRouter,
 ]

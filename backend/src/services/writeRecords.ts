@@ -1,6 +1,7 @@
 import { type Instant, keepsLockboxCodes } from '@agent-deal/shared'
 import type { DataContext } from '../core/context'
 import { removeCodesOfDeals } from '../repositories/lockboxCodes'
+import { deletePages } from '../repositories/pages'
 import { raiseStamp, upsertRecords } from '../repositories/records'
 import { OwnerRecords } from './OwnerRecords'
 
@@ -25,6 +26,8 @@ export function writeRecords<Result>(
 
 /** Pages and lockbox codes are never synced, but go with their document or deal. */
 async function dropUnsyncedRows(records: OwnerRecords) {
+  const documentIds = records.removed.flatMap(({ kind, id }) => (kind === 'documents' ? id : []))
+  await deletePages(records.db, documentIds)
   await removeCodesOfDeals(records.db, dealsLosingCodes(records))
 }
 

@@ -122,6 +122,11 @@ export class Replica {
     this.publish()
   }
 
+  /** Whether a pull has brought this deal, as against its being only in the queue. */
+  hasSynced(dealId: string): boolean {
+    return Boolean(this.rows.files.get(dealId)?.deal)
+  }
+
   /** The device's time, corrected by the server's. */
   serverNow(): number {
     return this.options.now() + this.rows.progress.clockOffsetMs

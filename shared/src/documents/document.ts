@@ -1,5 +1,12 @@
 import * as z from 'zod'
-import { bodyObject, choiceField, idField, LIMITS, wholeNumberField } from '../validation'
+import {
+  bodyObject,
+  choiceField,
+  idField,
+  instantField,
+  LIMITS,
+  wholeNumberField,
+} from '../validation'
 
 export const DOCUMENT_TYPES = [
   'contract',
@@ -26,6 +33,15 @@ export type Document = z.infer<typeof documentSchema>
 export type DocumentType = Document['type']
 export type UploadState = Document['uploadState']
 
+export const DOCUMENT_TYPE_LABELS: Record<DocumentType, string> = {
+  contract: 'Contract',
+  addendum: 'Addendum',
+  disclosure: 'Disclosure',
+  inspection: 'Inspection',
+  appraisal: 'Appraisal',
+  other: 'Other',
+}
+
 export const pageNumberField = wholeNumberField(
   1,
   LIMITS.pagesPerDocument,
@@ -37,6 +53,8 @@ export const newDocumentSchema = bodyObject({
   dealId: idField,
   type: choiceField('The document type', DOCUMENT_TYPES),
   pageCount: pageNumberField,
+  /** When the pages were filed on the device, which may be days before they can be sent. */
+  createdAt: instantField.optional(),
 })
 
 export type NewDocument = z.infer<typeof newDocumentSchema>

@@ -1,1 +1,4 @@
+export * from './dealDocuments'
 export * from './document'
+export * from './pages'
+export * from './suggestDeal'

@@ -15,5 +15,6 @@ export const LIMITS = {
   jsonBodyBytes: 2 * MEGABYTE,
   editsPerBatch: 500,
   pageBytes: 10 * MEGABYTE,
+  pagePixels: 70_000_000,
   pagesPerDocument: 10,
 } as const
