@@ -61,7 +61,7 @@ export function createUploads(platform: Platform, records: Records) {
         pages: platform.pageFiles(userId),
         deals: viewOfDeals(records, replica),
         stamp: () => new Date(replica.serverNow()).toISOString(),
-        newId: () => platform.newId(),
+        newId: platform.newId,
         later: platform.later,
         onChange: show,
       })

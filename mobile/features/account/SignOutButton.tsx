@@ -4,8 +4,10 @@ import { Button, confirm, showToast } from '@/components/ui'
 import { records, session, unsentWork } from '@/stores'
 
 function describeUnsentWork(): string {
-  const { edits } = unsentWork()
-  return edits > 0 ? countOf(edits, 'change') : ''
+  const { edits, pages } = unsentWork()
+  return [edits > 0 && countOf(edits, 'change'), pages > 0 && countOf(pages, 'photographed page')]
+    .filter(Boolean)
+    .join(' and ')
 }
 
 async function signOut() {
