@@ -81,7 +81,7 @@ export class Ledger {
   private *wrongRows(rows: Map<string, Row>) {
     const accepted = this.accepted()
     const isDeleted = this.deletedBy(accepted)
-    for (const edit of accepted.filter(({ creates }) => creates)) {
+    for (const edit of accepted) {
       if (isDeleted(edit) && rows.has(edit.rowId)) yield `A deleted row returned to ${edit.kind}`
       if (!isDeleted(edit) && !rows.has(edit.rowId)) yield `A row is missing from ${edit.kind}`
     }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
 import {
   type Change,
@@ -100,6 +101,9 @@ export class Simulation {
     const changes = openingChanges()
     await device.save(...changes)
     this.noteSaved(device, changes)
+    await device.sync()
+    const document = { id: randomUUID(), dealId: changes[0]!.dealId, type: 'other', pageCount: 1 }
+    await ok(this.world.agent.api.post('/documents', document))
     for (const actor of this.actors) await actor.device.sync()
   }
 

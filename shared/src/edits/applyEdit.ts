@@ -57,7 +57,7 @@ function requireParent(tx: FileTransaction, kind: RecordKind, rowId: string, bod
   ]
   const parentId = stored ?? named
   if (parentId === undefined) {
-    const message = `That ${noun} isn't stored, and a new one must name its ${parentNoun}.`
+    const message = `That ${noun} isn't on the server, and a new one must name its ${parentNoun}.`
     throw invalidField(parent.field, message)
   }
   if (named !== undefined && named !== parentId) {
