@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui'
-
-export default function DealsTab() {
-  return <Screen title="Deals" />
-}
+export { DealsScreen as default } from '@/features/deals'

@@ -1,8 +1,9 @@
 import type { DealFile } from '@agent-deal/shared'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { EmptyState, ErrorState, LoadingState, Screen } from '@/components/ui'
-import { records, useDealFile, useRecords } from '@/stores'
+import { EmptyState, Screen } from '@/components/ui'
+import { useDealFile } from '@/stores'
+import { OnceKnown } from './OnceKnown'
 
 interface WithDealProps {
   id: string
@@ -15,27 +16,14 @@ export function WithDeal({ id, children }: WithDealProps) {
   if (file) return children(file)
   return (
     <Screen back>
-      <MissingDeal />
+      <OnceKnown>
+        <EmptyState
+          icon="house"
+          title="This deal isn't here"
+          message="It may have been deleted on another device."
+          action={{ label: 'Go to Deals', onPress: () => router.dismissTo('/') }}
+        />
+      </OnceKnown>
     </Screen>
-  )
-}
-
-function MissingDeal() {
-  const hasEverything = useRecords(({ loaded, syncedAt }) => loaded === 'all' && syncedAt !== null)
-  const failure = useRecords(({ loadError, problem }) => loadError ?? problem?.message)
-  if (hasEverything) {
-    return (
-      <EmptyState
-        icon="house"
-        title="This deal isn't here"
-        message="It may have been deleted on another device."
-        action={{ label: 'Go to Deals', onPress: () => router.dismissTo('/') }}
-      />
-    )
-  }
-  return failure ? (
-    <ErrorState message={failure} onRetry={() => void records.sync()} />
-  ) : (
-    <LoadingState />
   )
 }

@@ -1,2 +1,3 @@
+export * from './OnceKnown'
 export * from './saveChanges'
 export * from './WithDeal'

@@ -1,4 +1,4 @@
-import { DEADLINE_TICKS, DEADLINES } from '../dates'
+import { type Deadline, DEADLINE_TICKS, DEADLINES } from '../dates'
 import { type Change, changedFields } from '../edits/change'
 import type { Deal, DealPatch } from './deal'
 import { type DealFile, seenStateOf } from './dealFile'
@@ -18,6 +18,10 @@ export function moveStage(
   closing: Pick<DealPatch, 'closedOn' | 'contractPrice'> = {},
 ): Change {
   return putDeal(file.id, { ...closing, stage, from: seenStateOf(file) })
+}
+
+export function tickDeadline(deal: Deal, deadline: Deadline, met: boolean): Change {
+  return putDeal(deal.id, { [DEADLINE_TICKS[deadline]]: met })
 }
 
 /** The fields that a form changed. A stage change goes separately, through `moveStage`. */

@@ -5,12 +5,32 @@ import {
   KEY_DATE_LABELS,
   shortDate,
 } from '../dates'
+import { type Change, changedFields } from '../edits/change'
 import { doneItemsOf, openItemsOf } from '../items/openItems'
 import { formatMoney } from '../money'
 import type { Task } from '../tasks/task'
+import type { Deal, DealPatch } from './deal'
+import { moveStage, putDeal } from './dealChanges'
 import { acceptedOfferOf, type DealFile } from './dealFile'
-import { isOpenStage, type OpenStage, type Stage } from './stages'
+import { isOpenStage, type Stage } from './stages'
 import { isDeadline } from './timeline'
+
+/** The move to `stage`, unless it is null, and then the changed fields as an edit of their own. */
+export function stageThenFields(seen: DealFile, stage: Stage | null, fields: DealPatch): Change[] {
+  // A closed deal is not valid without these two, so they travel with the move.
+  const { closedOn, contractPrice, ...others } = fields
+  const closing = stage === 'closed' ? changedFields(seen.deal, { closedOn, contractPrice }) : {}
+  const rest = stage === 'closed' ? others : fields
+  return [
+    ...(stage ? [moveStage(seen, stage, closing)] : []),
+    ...(Object.keys(rest).length > 0 ? [putDeal(seen.id, rest)] : []),
+  ]
+}
+
+/** The file as it will read once the fields are saved. */
+export function withDealFields(file: DealFile, fields: DealPatch): DealFile {
+  return { ...file, deal: { ...file.deal, ...fields } }
+}
 
 /** What a deal's end may tick: its undone tasks that are not dated in the future. */
 export function tasksToWrapUp(file: DealFile, today: CalendarDate): Task[] {
@@ -50,16 +70,8 @@ export function needsConfirming(stage: Stage): stage is ConfirmedStage {
   return stage === 'listing' || !isOpenStage(stage)
 }
 
-export interface StageEntry {
-  stage: OpenStage
-  byOffer: boolean
-}
-
-/** The open stage that a deal entered between two versions. An undo enters nothing. */
-export function stageEntered(before: DealFile, after: DealFile): StageEntry | null {
-  const { stage, updatedAt } = after.deal
-  const undone = updatedAt < before.deal.updatedAt
-  if (stage === before.deal.stage || undone || !isOpenStage(stage)) return null
-  const accepted = acceptedOfferOf(after)
-  return { stage, byOffer: accepted !== undefined && accepted.id !== acceptedOfferOf(before)?.id }
+/** Whether a deal entered an open stage between two versions. An undo enters nothing. */
+export function enteredStage(before: Deal, after: Deal): boolean {
+  const undone = after.updatedAt < before.updatedAt
+  return after.stage !== before.stage && isOpenStage(after.stage) && !undone
 }

@@ -7,11 +7,9 @@ import {
   type Deadline,
   DEADLINE_TICKS,
   fullDate,
-  holidayOn,
   KEY_DATE_LABELS,
   KEY_DATES,
   type KeyDate,
-  shortDate,
 } from '../dates'
 import { compareText, type KeyDateItem, openItemsOf } from '../items/openItems'
 import type { Deal } from './deal'
@@ -71,11 +69,6 @@ export function daysToClosing(deal: Deal, today: CalendarDate): number | null {
 export function describeCountdown(days: number): string {
   if (days === 0) return 'Today'
   return days > 0 ? countOf(days, 'day') : `${countOf(-days, 'day')} late`
-}
-
-/** "Thu, Nov 25 · Thanksgiving". A weekend already shows in the day's name. */
-export function dateWithHoliday(date: CalendarDate, today?: CalendarDate): string {
-  return [shortDate(date, today), holidayOn(date)].filter(Boolean).join(' · ')
 }
 
 const WEEKEND_NAMES: Record<string, string> = { Sat: 'a Saturday', Sun: 'a Sunday' }

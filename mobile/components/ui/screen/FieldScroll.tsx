@@ -1,11 +1,22 @@
-import { useRef } from 'react'
+import { useEffect, useRef } from 'react'
 import { Platform, ScrollView, type ScrollViewProps, TextInput } from 'react-native'
 import { spacing } from '@/constants'
 
+interface FieldScrollProps extends ScrollViewProps {
+  /** Scrolls to the top whenever this changes. */
+  topKey?: string
+}
+
 /** Scrolls the focused field back into view when the keyboard takes part of its height. */
-export function FieldScroll(props: ScrollViewProps) {
+export function FieldScroll({ topKey, ...props }: FieldScrollProps) {
   const scroll = useRef<ScrollView>(null)
   const offset = useRef(0)
+  const shownKey = useRef(topKey)
+
+  useEffect(() => {
+    if (shownKey.current !== topKey) scroll.current?.scrollTo({ y: 0, animated: false })
+    shownKey.current = topKey
+  }, [topKey])
 
   function revealFocusedField() {
     const field = TextInput.State.currentlyFocusedInput()

@@ -17,6 +17,8 @@ export interface ScreenProps extends PropsWithChildren {
   /** False when the content is a list that scrolls itself; pad it with `screenStyles.list`. */
   scroll?: boolean
   refreshControl?: ScrollViewProps['refreshControl']
+  /** The content scrolls to its top whenever this changes. */
+  topKey?: string
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode
 }
@@ -46,6 +48,7 @@ export function Screen(props: ScreenProps) {
       </View>
       {scroll ? (
         <FieldScroll
+          topKey={props.topKey}
           refreshControl={refreshControl}
           contentContainerStyle={[styles.column, screenStyles.list, styles.gaps]}
         >

@@ -1,0 +1,1 @@
+export { PastDealsScreen as default } from '@/features/deals'

@@ -1,0 +1,42 @@
+import type { ConfirmedStage, DealFile } from '@agent-deal/shared'
+import { useCallback, useState } from 'react'
+import { IconButton, Screen, showMenu } from '@/components/ui'
+import { WithDeal } from '@/features/saving'
+import { StageSheet } from '../stages/StageSheet'
+import { CheckDatesPrompt } from './CheckDatesPrompt'
+import { DealHero, DealNote } from './DealHero'
+import { dealMenu, editDeal } from './dealMenu'
+import { Timeline } from './Timeline'
+
+export function DealDetailScreen({ id }: { id: string }) {
+  return <WithDeal id={id}>{(file) => <DealDetail key={file.id} file={file} />}</WithDeal>
+}
+
+function DealDetail({ file }: { file: DealFile }) {
+  const [confirming, setConfirming] = useState<ConfirmedStage | null>(null)
+  const markClosed = useCallback(() => setConfirming('closed'), [])
+  return (
+    <Screen
+      back
+      topKey={file.deal.stage}
+      actions={
+        <>
+          <IconButton icon="pencil" label="Edit deal" onPress={() => editDeal(file.id)} />
+          <IconButton
+            icon="ellipsis"
+            label="Deal menu"
+            onPress={() => showMenu(dealMenu(file, setConfirming))}
+          />
+        </>
+      }
+    >
+      <DealHero file={file} />
+      <CheckDatesPrompt file={file} />
+      <Timeline file={file} onTickClosing={markClosed} />
+      <DealNote note={file.deal.note} />
+      {confirming && (
+        <StageSheet stage={confirming} file={file} onClose={() => setConfirming(null)} />
+      )}
+    </Screen>
+  )
+}

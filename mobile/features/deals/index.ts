@@ -1,0 +1,5 @@
+export { DealDetailScreen } from './detail/DealDetailScreen'
+export { EditDealScreen, NewDealScreen } from './edit/DealEditScreens'
+export { DealsScreen } from './list/DealsScreen'
+export { PastDealsScreen } from './list/PastDealsScreen'
+export { MarkClosedSheet } from './stages/MarkClosedSheet'

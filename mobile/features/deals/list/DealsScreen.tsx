@@ -1,0 +1,137 @@
+import {
+  type DealFile,
+  dealsInStage,
+  everyDealInOrder,
+  type OpenStage,
+  searchDeals,
+  searchWords,
+  stageSegments,
+} from '@agent-deal/shared'
+import { router } from 'expo-router'
+import { useDeferredValue, useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Button, EmptyState, IconButton, Input, Screen, Segments } from '@/components/ui'
+import { spacing } from '@/constants'
+import { useToday } from '@/hooks'
+import { useRecords } from '@/stores'
+import { useDealsView } from '../dealsView'
+import { DealList } from './DealList'
+
+const SEGMENT_LABELS: Record<OpenStage, string> = {
+  listing: 'Listings',
+  contract: 'Contracts',
+  closing: 'Closings',
+}
+
+const EMPTY_SEGMENTS: Record<OpenStage, { title: string; message: string }> = {
+  listing: { title: 'No listings', message: 'Homes that you have on the market show here.' },
+  contract: { title: 'No contracts', message: 'Accept an offer, or add a deal under contract.' },
+  closing: { title: 'No closings', message: 'Move a contract here when it is clear to close.' },
+}
+
+const NO_FILES: readonly DealFile[] = []
+
+const addDeal = () => router.navigate('/deals/new')
+
+export function DealsScreen() {
+  const today = useToday()
+  const segment = useDealsView((view) => view.segment)
+  const [typed, setTyped] = useState('')
+  const query = useDeferredValue(typed)
+  const searching = searchWords(query).length > 0
+  const active = useRecords((state) => state.files.active())
+  const searched = useRecords((state) => (searching ? state.files.all() : NO_FILES))
+  const hasNoDeals = useRecords((state) => active.length === 0 && state.files.all().length === 0)
+
+  const segments = useMemo(
+    () =>
+      stageSegments(active, today).map(({ stage, ...marks }) => ({
+        value: stage,
+        label: SEGMENT_LABELS[stage],
+        ...marks,
+      })),
+    [active, today],
+  )
+  const inSegment = useMemo(() => dealsInStage(active, segment), [active, segment])
+  const inOrder = useMemo(() => everyDealInOrder(searched), [searched])
+  const matches = useMemo(() => searchDeals(inOrder, query), [inOrder, query])
+
+  const empty = searching ? (
+    <EmptyState
+      icon="search"
+      title="No deals match"
+      message="Search looks at addresses, cities, notes and task titles, in past deals too."
+    />
+  ) : (
+    <EmptyState
+      icon="house"
+      {...(hasNoDeals
+        ? { title: 'No deals yet. Add your first listing.' }
+        : EMPTY_SEGMENTS[segment])}
+      action={{ label: `Add a ${segment}`, onPress: addDeal }}
+    />
+  )
+
+  return (
+    <Screen
+      title="Deals"
+      scroll={false}
+      actions={
+        <>
+          <Button
+            small
+            variant="ghost"
+            label="Past deals"
+            style={styles.past}
+            onPress={() => router.navigate('/deals/past')}
+          />
+          <IconButton filled icon="plus" label="Add deal" onPress={addDeal} />
+        </>
+      }
+    >
+      <View style={styles.controls}>
+        <Input
+          label="Search deals"
+          icon="search"
+          placeholder="Address, city, note or task"
+          inputMode="search"
+          enterKeyHint="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={200}
+          value={typed}
+          onChangeText={setTyped}
+          trailing={
+            typed !== '' && (
+              <IconButton
+                icon="x"
+                label="Clear search"
+                tone="secondary"
+                onPress={() => setTyped('')}
+              />
+            )
+          }
+        />
+        {!searching && (
+          <Segments
+            label="Stage"
+            segments={segments}
+            value={segment}
+            onChange={(stage) => useDealsView.setState({ segment: stage })}
+          />
+        )}
+      </View>
+      <DealList
+        entries={searching ? matches : inSegment}
+        showing={`${segment} ${query}`}
+        showStage={searching}
+        empty={empty}
+      />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  past: { maxWidth: '40%', paddingHorizontal: 12 },
+})
