@@ -11,6 +11,8 @@ const project = (platform) => ({
   displayName: platform,
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  // Node spins forever if the status bar hands its real clearImmediate a fake one's handle.
+  fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     '^lucide-react-native/icons/(.*)$': join(lucideFolder, 'icons/$1.js'),

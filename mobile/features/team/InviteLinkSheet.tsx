@@ -1,5 +1,6 @@
 import type { InviteReply } from '@agent-deal/shared'
 import { useState } from 'react'
+import { Platform } from 'react-native'
 import { Button, Card, Notice, Sheet, Text } from '@/components/ui'
 import { shareText } from '@/services/device/share'
 
@@ -11,18 +12,23 @@ const MAIL_NOTICES = {
 
 export function InviteLinkSheet({ invite, onClose }: { invite: InviteReply; onClose: () => void }) {
   const [outcome, setOutcome] = useState('')
+  const [sharing, setSharing] = useState(false)
 
   async function share() {
+    setSharing(true)
     try {
       if ((await shareText(invite.inviteUrl)) === 'copied') setOutcome('Link copied.')
     } catch {
       setOutcome("The link couldn't be shared. Select it and copy it.")
     }
+    setSharing(false)
   }
 
   return (
     <Sheet
       title={`Invited ${invite.user.email}`}
+      // On iOS it could otherwise cover the system's share sheet.
+      visible={!sharing || Platform.OS !== 'ios'}
       onClose={onClose}
       footer={
         <>

@@ -32,6 +32,10 @@ jest.mock('expo-network', () => {
     useNetworkState: () => ({ isConnected: useSyncExternalStore(subscribe, () => phone.online) }),
   }
 })
+// Android's dialogs are native modules that must exist at import. `pickMoment` answers for them.
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}))
+}
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }))
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height })

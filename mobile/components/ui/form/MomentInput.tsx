@@ -75,7 +75,8 @@ export function MomentInput(props: MomentInputProps) {
         >
           <DateTimePicker
             mode={mode}
-            display={mode === 'time' ? 'spinner' : 'inline'}
+            // An inline picker opens its time in a popover, which the sheet would cover.
+            display={mode === 'date' ? 'inline' : 'spinner'}
             value={draft}
             themeVariant={scheme}
             accentColor={colors.accent}

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router'
+import { useIsFocused, useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useEffect, useRef } from 'react'
 import { holdPageExit } from '@/services/device/pageExit'
@@ -10,6 +10,7 @@ import { confirmDiscard } from '../overlay/dialogs'
  */
 export function useLeaveGuard(isDirty: boolean): () => void {
   const navigation = useNavigation()
+  const isFocused = useIsFocused()
   const allowed = useRef(false)
   const releasePage = useRef(() => {})
 
@@ -25,14 +26,14 @@ export function useLeaveGuard(isDirty: boolean): () => void {
   })
 
   useEffect(() => {
-    if (!isDirty || allowed.current) return
+    if (!isDirty || !isFocused || allowed.current) return
     releasePage.current = holdPageExit(async (proceed) => {
       if (!(await confirmDiscard())) return
       allowed.current = true
       proceed()
     })
     return releasePage.current
-  }, [isDirty])
+  }, [isDirty, isFocused])
 
   return allowLeaving
 }

@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react'
-import { Modal, Platform, StyleSheet, View } from 'react-native'
+import { type PropsWithChildren, useLayoutEffect } from 'react'
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native'
 import { FullWindowOverlay } from 'react-native-screens'
 
 interface LayerProps extends PropsWithChildren {
@@ -10,9 +10,15 @@ interface LayerProps extends PropsWithChildren {
 
 /**
  * Covers the whole window. iOS drops a `Modal` that is presented while another is up or leaving,
- * so there this is a plain view on the window, and any number of them stack.
+ * so there this is a plain view on the window, and any number of them stack. It can lie over
+ * the system's own sheets too, so hide it before opening one.
  */
 export function Layer({ label, onRequestClose, children }: LayerProps) {
+  // A keyboard that is already up would cover it.
+  useLayoutEffect(() => {
+    if (Platform.OS === 'ios') Keyboard.dismiss()
+  }, [])
+
   if (Platform.OS === 'ios') {
     return (
       <FullWindowOverlay unstable_accessibilityContainerViewIsModal>

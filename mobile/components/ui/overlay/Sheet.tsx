@@ -1,5 +1,13 @@
-import type { PropsWithChildren, ReactNode } from 'react'
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react'
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  View,
+  type ViewProps,
+} from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radius, sizes, spacing } from '@/constants'
 import { IconButton } from '../Button'
@@ -42,7 +50,7 @@ export function Sheet(props: SheetProps) {
           onStartShouldSetResponder={() => true}
           onResponderRelease={close}
         />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}>
+        <Rising style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}>
           <View style={styles.header}>
             <Text
               variant="heading"
@@ -59,11 +67,28 @@ export function Sheet(props: SheetProps) {
             {children}
           </FieldScroll>
           {!!footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+        </Rising>
       </KeyboardAvoidingView>
     </Layer>
   )
 }
+
+function RisingView({ style, ...props }: ViewProps) {
+  const [translateY] = useState(() => new Animated.Value(spacing.xxl))
+  useEffect(() => {
+    const easing = Easing.out(Easing.cubic)
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: 180,
+      easing,
+      useNativeDriver: true,
+    }).start()
+  }, [translateY])
+  return <Animated.View {...props} style={[style, { transform: [{ translateY }] }]} />
+}
+
+// A browser would animate on the thread that handles the next tap.
+const Rising = Platform.OS === 'web' ? View : RisingView
 
 const useStyles = themed((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },

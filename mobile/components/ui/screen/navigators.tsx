@@ -24,6 +24,8 @@ export function useTabsProps() {
   const screenOptions: BottomTabNavigationOptions = {
     ...stackProps.screenOptions,
     tabBarHideOnKeyboard: true,
+    // Five labels share one line, so they can't grow. iOS shows one enlarged on a long press.
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarInactiveTintColor: colors.secondary,
     tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
