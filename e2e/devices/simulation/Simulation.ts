@@ -83,7 +83,11 @@ export class Simulation {
       device.kill()
     }
     device.disk.beforeChange = mayDie
-    network.faultFor = () => (!this.calm && percent(25) ? pick(FAULTS) : undefined)
+    network.faultFor = ({ url }) => {
+      // Nobody waits for a logout, so letting it through would make the run unrepeatable.
+      if (url === '/auth/logout') return 'lostRequest'
+      return !this.calm && percent(25) ? pick(FAULTS) : undefined
+    }
     network.beforeReply = async () => {
       mayDie()
       if (this.calm || !percent(20)) return
