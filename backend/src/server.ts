@@ -8,9 +8,9 @@ import type { LogStream } from './core/logging'
 import { createMailer } from './core/mailer'
 import { OperatorError } from './core/OperatorError'
 import { openDatabase, type Db } from './db'
-import { deleteExpiredRows } from './repositories/housekeeping'
 import { setFact } from './repositories/serverFacts'
 import { loadAppSecret } from './services/appSecret'
+import { pruneExpired } from './services/upkeep'
 
 export interface ServerOverrides {
   clock?: Clock
@@ -39,13 +39,13 @@ async function listen(app: FastifyInstance, { host, port }: Config): Promise<str
   return localUrl(host, (app.server.address() as AddressInfo).port)
 }
 
-async function pruneHourly(app: FastifyInstance, { db, clock }: AppContext) {
+async function pruneHourly(app: FastifyInstance, context: AppContext) {
   const prune = () =>
-    deleteExpiredRows(db, clock.now()).catch((err: unknown) => {
+    pruneExpired(context).catch((err: unknown) => {
       app.log.error({ err }, 'Expired sign-ins and links were not removed')
     })
   await prune()
-  const timer = setInterval(prune, HOUR_MS).unref()
+  const timer = setInterval(() => void prune(), HOUR_MS).unref()
   app.addHook('onClose', async () => clearInterval(timer))
 }
 

@@ -31,14 +31,19 @@ function asRefusal(error: FastifyError, request: FastifyRequest): RefusalError |
 }
 
 /** A 5xx never has a `reason`: the app drops an edit only when it is refused. */
-export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+function answerTo(error: FastifyError, request: FastifyRequest) {
   const refusal = asRefusal(error, request)?.refusal
-  if (refusal) return reply.code(REFUSAL_STATUS[refusal.reason]).send(refusal)
+  if (refusal) return { status: REFUSAL_STATUS[refusal.reason], body: refusal }
 
   request.log.error({ req: request, err: error }, 'Request failed')
   if (isDiskFull(error)) {
     const message = "The server's disk is full, so this was not saved. Tell your brokerage."
-    return reply.code(507).send({ message })
+    return { status: 507, body: { message } }
   }
-  return reply.code(500).send({ message: 'Something went wrong on the server. Try again.' })
+  return { status: 500, body: { message: 'Something went wrong on the server. Try again.' } }
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, body } = answerTo(error, request)
+  reply.code(status).send(body)
 }

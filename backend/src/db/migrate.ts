@@ -12,7 +12,7 @@ async function runMigrations(db: Db) {
       'This database was last used by a newer release. Run that release, or restore a backup from before the upgrade.',
     )
   }
-  if (error) throw error
+  if (error) throw error as Error
 }
 
 /**

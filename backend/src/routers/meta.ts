@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { pingDatabase } from '../repositories/housekeeping'
+import { checkHealth } from '../services/upkeep'
 import type { Router } from './router'
 
 const open = { tags: ['Server'], security: [] }
@@ -9,7 +9,7 @@ export const metaRouter: Router = async (app, { context }) => {
     '/health',
     { schema: { ...open, response: { 200: z.object({ status: z.literal('ok') }) } } },
     async () => {
-      await pingDatabase(context.db)
+      await checkHealth(context)
       return { status: 'ok' as const }
     },
   )
