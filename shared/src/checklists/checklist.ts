@@ -47,9 +47,12 @@ export function likelySide(file: DealFile): Side {
   return drawnFrom('buyer') > drawnFrom('seller') ? 'buyer' : 'seller'
 }
 
-/** Whether the checklist would open with anything ticked, and so is worth offering unasked. */
+/** Whether to offer the checklist unasked. A second contract needs the first one's tasks again. */
 export function hasUsualTasksToAdd(file: DealFile, today: CalendarDate): boolean {
-  return checklistFor(file, likelySide(file), today).some(({ standing }) => standing === 'new')
+  const isContract = file.deal.stage === 'contract'
+  return checklistFor(file, likelySide(file), today).some(
+    ({ standing }) => standing === 'new' || (isContract && standing === 'doneBefore'),
+  )
 }
 
 export function addUsualTasks(

@@ -1,2 +1,4 @@
+export * from './dueWords'
 export * from './task'
 export * from './taskChanges'
+export * from './taskForm'

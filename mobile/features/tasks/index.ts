@@ -1,0 +1,7 @@
+export { ChecklistOffer } from './ChecklistOffer'
+export { DueChip } from './DueChip'
+export { ItemRow, sameItem } from './ItemRow'
+export { MoveSheet } from './MoveSheet'
+export { openTask, tickTaskItem } from './taskActions'
+export { TaskEditScreen } from './TaskEditScreen'
+export { TaskSection } from './TaskSection'
