@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 import { AppFrame, stackProps } from '@/components/ui'
 import { AppGate, useRole } from '@/features/account'
+import { Reminders } from '@/features/reminders'
 import { SyncBanners } from '@/features/sync'
 
 export { CrashScreen as ErrorBoundary } from '@/components/ui'
@@ -25,6 +26,7 @@ export default function RootLayout() {
           </Stack.Protected>
           <Stack.Screen name="(auth)/set-password" />
         </Stack>
+        <Reminders />
       </AppGate>
     </AppFrame>
   )

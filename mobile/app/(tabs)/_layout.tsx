@@ -1,14 +1,19 @@
 import { Tabs } from 'expo-router/js-tabs'
 import { tabOptions, useTabsProps } from '@/components/ui'
 import { useRole } from '@/features/account'
+import { useAgendaBadge } from '@/features/agenda'
 
 export default function TabsLayout() {
   const isAdmin = useRole() === 'admin'
+  const badge = useAgendaBadge()
   return (
     <Tabs {...useTabsProps()}>
       <Tabs.Protected guard={!isAdmin}>
         <Tabs.Screen name="index" options={tabOptions('Deals', 'house')} />
-        <Tabs.Screen name="agenda" options={tabOptions('Agenda', 'calendarCheck')} />
+        <Tabs.Screen
+          name="agenda"
+          options={{ ...tabOptions('Agenda', 'calendarCheck'), ...badge }}
+        />
         <Tabs.Screen name="capture" options={tabOptions('Capture', 'camera')} />
         <Tabs.Screen name="earnings" options={tabOptions('Earnings', 'wallet')} />
       </Tabs.Protected>

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui'
-
-export default function AgendaTab() {
-  return <Screen title="Agenda" />
-}
+export { AgendaScreen as default } from '@/features/agenda'

@@ -1,5 +1,10 @@
 import { SettingsScreen } from '@/features/account'
+import { RemindersSection } from '@/features/reminders'
 
 export default function SettingsTab() {
-  return <SettingsScreen />
+  return (
+    <SettingsScreen>
+      <RemindersSection />
+    </SettingsScreen>
+  )
 }

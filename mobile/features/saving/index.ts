@@ -1,3 +1,4 @@
 export * from './OnceKnown'
 export * from './saveChanges'
 export * from './WithDeal'
+export * from './useRecordListProps'

@@ -2,6 +2,7 @@ import type { ConfirmedStage, DealFile } from '@agent-deal/shared'
 import { useCallback, useState } from 'react'
 import { IconButton, Screen, showMenu } from '@/components/ui'
 import { WithDeal } from '@/features/saving'
+import { ChecklistOffer, TaskSection } from '@/features/tasks'
 import { StageSheet } from '../stages/StageSheet'
 import { CheckDatesPrompt } from './CheckDatesPrompt'
 import { DealHero, DealNote } from './DealHero'
@@ -32,7 +33,9 @@ function DealDetail({ file }: { file: DealFile }) {
     >
       <DealHero file={file} />
       <CheckDatesPrompt file={file} />
+      <ChecklistOffer file={file} />
       <Timeline file={file} onTickClosing={markClosed} />
+      <TaskSection file={file} />
       <DealNote note={file.deal.note} />
       {confirming && (
         <StageSheet stage={confirming} file={file} onClose={() => setConfirming(null)} />

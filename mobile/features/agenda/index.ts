@@ -1,0 +1,2 @@
+export { AgendaScreen } from './AgendaScreen'
+export { useAgendaBadge } from './useAgendaBadge'
