@@ -7,7 +7,7 @@ export async function upsertPage(db: Db, page: PagesTable): Promise<void> {
     .onConflict((conflict) =>
       conflict
         .columns(['documentId', 'number'])
-        .doUpdateSet(({ ref }) => ({ jpeg: ref('excluded.jpeg') })),
+        .doUpdateSet((eb) => ({ jpeg: eb.ref('excluded.jpeg') })),
     )
     .execute()
 }
