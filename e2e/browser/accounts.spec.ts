@@ -8,20 +8,11 @@ import {
 } from '../../backend/test/support'
 import { WEB } from '../../scripts/support/paths'
 import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support'
+import { button, field, heading, trySigningIn } from './support/controls'
 
 const NEW_PASSWORD = 'a porch with a swing'
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true })
-const field = (page: Page, label: string) => page.getByRole('textbox', { name: label, exact: true })
 const linkIn = (text: string) => /http\S+set-password\S+/.exec(text)?.[0] ?? ''
-
-async function trySigningIn(page: Page, email: string, password: string) {
-  await field(page, 'Email').fill(email)
-  await field(page, 'Password').fill(password)
-  await field(page, 'Password').press('Enter')
-}
 
 async function setPassword(page: Page) {
   await field(page, 'New password').fill(NEW_PASSWORD)

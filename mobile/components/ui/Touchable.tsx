@@ -9,7 +9,7 @@ import {
 } from 'react-native'
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
-  onPress: () => void
+  onPress: () => unknown
   style?: StyleProp<ViewStyle>
 }
 

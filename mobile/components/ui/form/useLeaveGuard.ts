@@ -4,6 +4,8 @@ import { useEffect, useRef } from 'react'
 import { holdPageExit } from '@/services/device/pageExit'
 import { confirmDiscard } from '../overlay/dialogs'
 
+const ifDiscarded = (leave: () => void) => void confirmDiscard().then((agreed) => agreed && leave())
+
 /**
  * Asks before a changed form is left, whichever way. After a save or a delete, call the returned
  * function and then navigate: `allowLeaving(); goBack()`.
@@ -19,19 +21,23 @@ export function useLeaveGuard(isDirty: boolean): () => void {
     releasePage.current()
   }
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (!allowed.current && !(await confirmDiscard())) return
-    allowLeaving()
-    navigation.dispatch(data.action)
+  usePreventRemove(isDirty, ({ data }) => {
+    const leave = () => {
+      allowLeaving()
+      navigation.dispatch(data.action)
+    }
+    if (allowed.current) leave()
+    else ifDiscarded(leave)
   })
 
   useEffect(() => {
     if (!isDirty || !isFocused || allowed.current) return
-    releasePage.current = holdPageExit(async (proceed) => {
-      if (!(await confirmDiscard())) return
-      allowed.current = true
-      proceed()
-    })
+    releasePage.current = holdPageExit((proceed) =>
+      ifDiscarded(() => {
+        allowed.current = true
+        proceed()
+      }),
+    )
     return releasePage.current
   }, [isDirty, isFocused])
 

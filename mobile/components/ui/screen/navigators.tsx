@@ -12,17 +12,24 @@ const TAB_BAR_HEIGHT = 58
 const screenLayout = ({ children }: { children: ReactElement }) =>
   Platform.OS === 'web' ? <PauseWhenHidden>{children}</PauseWhenHidden> : children
 
-/** For every `Stack`. Screens draw their own header. */
+/** Screens draw their own header. */
+const commonOptions = { headerShown: false, freezeOnBlur: true }
+
+// A list that renders while the browser's stack hides it measures every row as 0 and goes blank.
+// Under a transparent screen the stack hides nothing, which leaves that to `PauseWhenHidden`.
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card'
+
+/** For every `Stack`. */
 export const stackProps = {
   screenLayout,
-  screenOptions: { headerShown: false, freezeOnBlur: true },
-}
+  screenOptions: { ...commonOptions, presentation },
+} as const
 
 export function useTabsProps() {
   const colors = useColors()
   const { bottom } = useSafeAreaInsets()
   const screenOptions: BottomTabNavigationOptions = {
-    ...stackProps.screenOptions,
+    ...commonOptions,
     tabBarHideOnKeyboard: true,
     // Five labels share one line, so they can't grow. iOS shows one enlarged on a long press.
     tabBarAllowFontScaling: false,
