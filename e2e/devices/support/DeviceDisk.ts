@@ -40,7 +40,7 @@ export class DeviceDisk {
       pageFiles: (userId) => {
         const folder = `${userId}/`
         return {
-          async keep(name, photoUri) {
+          keep: async (name, photoUri) => {
             await change(() => {
               if (this.full) throw new Error('No space left on device')
               this.pages.set(folder + name, photoUri)
@@ -53,7 +53,7 @@ export class DeviceDisk {
             ),
           body: async (name) => bytesOf(this.pages.get(folder + name)),
           uri: async (name) => this.pages.get(folder + name),
-          async remove(names) {
+          remove: async (names) => {
             for (const name of names) await change(() => this.pages.delete(folder + name))
           },
         }
