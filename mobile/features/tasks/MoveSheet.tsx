@@ -35,7 +35,7 @@ export function MoveSheet({ item, onClose }: { item: TaskItem; onClose: () => vo
             key={label}
             icon="arrowRight"
             title={label}
-            value={dateWithDayOff(date, today)}
+            subtitle={dateWithDayOff(date, today)}
             onPress={moveTo(date)}
           />
         ))}
