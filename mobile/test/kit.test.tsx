@@ -1,7 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { render, renderHook } from '@testing-library/react-native'
 import { AccessibilityInfo, Modal, Platform } from 'react-native'
-import { AppFrame, confirm, MomentInput, showMenu, showToast } from '@/components/ui'
+import { GestureDetector, State } from 'react-native-gesture-handler'
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils'
+import { AppFrame, confirm, MomentInput, showMenu, showToast, SwipeToDelete } from '@/components/ui'
 import { useNow, useToday } from '@/hooks'
 import { act, pickMoment, press, screen, setAppState } from './support'
 
@@ -111,4 +113,28 @@ test('today changes at local midnight and on returning to the app, and now keeps
   jest.setSystemTime(new Date('2027-03-12T07:00:00-08:00'))
   act(() => setAppState('active'))
   expect(result.current.today).toBe('2027-03-12')
+})
+
+test('only a long swipe to the left deletes', () => {
+  const onDelete = jest.fn()
+  render(
+    <AppFrame>
+      <SwipeToDelete onDelete={onDelete} />
+    </AppFrame>,
+  )
+  const swipe = (translationX: number, end: State) =>
+    act(() =>
+      fireGestureHandler(screen.UNSAFE_getByType(GestureDetector).props.gesture, [
+        { state: State.BEGAN },
+        { state: State.ACTIVE, translationX },
+        { state: end, translationX },
+      ]),
+    )
+
+  swipe(-40, State.END)
+  swipe(200, State.END)
+  swipe(-200, State.CANCELLED)
+  expect(onDelete).not.toHaveBeenCalled()
+  swipe(-200, State.END)
+  expect(onDelete).toHaveBeenCalledTimes(1)
 })

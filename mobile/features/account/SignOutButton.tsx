@@ -1,6 +1,7 @@
 import { countOf } from '@agent-deal/shared'
 import { useState } from 'react'
-import { Button, confirm, showToast } from '@/components/ui'
+import { Button, confirm } from '@/components/ui'
+import { showFailure } from '@/features/saving'
 import { records, session, unsentWork } from '@/stores'
 
 function describeUnsentWork(): string {
@@ -30,7 +31,7 @@ export function SignOutButton() {
   const [busy, setBusy] = useState(false)
   async function onPress() {
     setBusy(true)
-    await signOut().catch((error: Error) => showToast({ message: error.message }))
+    await signOut().catch(showFailure)
     setBusy(false)
   }
   return (

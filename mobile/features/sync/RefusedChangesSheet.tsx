@@ -1,5 +1,6 @@
 import { View } from 'react-native'
-import { Button, Card, Notice, Sheet, showToast, Text } from '@/components/ui'
+import { Button, Card, Notice, Sheet, Text } from '@/components/ui'
+import { showFailure } from '@/features/saving'
 import { records, type RefusedChange, useRecords } from '@/stores'
 import { describeEdit } from './describeEdit'
 
@@ -15,8 +16,7 @@ export function RefusedChangesSheet({ onClose }: { onClose: () => void }) {
 }
 
 function RefusedCard({ change }: { change: RefusedChange }) {
-  const dismiss = () =>
-    records.dismissRefused(change.id).catch((error: Error) => showToast({ message: error.message }))
+  const dismiss = () => records.dismissRefused(change.id).catch(showFailure)
   return (
     <Card>
       <Notice tone="warning" message={change.message} />

@@ -1,5 +1,6 @@
 import type { InviteReply, UserProfile } from '@agent-deal/shared'
 import { confirm, type MenuAction, showMenu, showToast } from '@/components/ui'
+import { showFailure } from '@/features/saving'
 import { nameOf } from './agentLabels'
 import { useTeamChanges } from './useTeam'
 
@@ -8,8 +9,7 @@ interface AgentMenuOptions {
   onInvited: (reply: InviteReply) => void
 }
 
-const orShowFailure = (action: () => Promise<unknown>) => () =>
-  void action().catch((error: Error) => showToast({ message: error.message, durationMs: 6000 }))
+const orShowFailure = (action: () => Promise<unknown>) => () => void action().catch(showFailure)
 
 export function useAgentMenu({ onEditTerms, onInvited }: AgentMenuOptions) {
   const team = useTeamChanges()

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup'
+import { Agent } from 'node:http'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { cleanupAsync, configure } from '@testing-library/react-native'
 import axios, { AxiosError, getAdapter } from 'axios'
@@ -54,6 +55,8 @@ AppState.addEventListener = listenToAppState
 
 const sendOverHttp = getAdapter('http')
 axios.defaults.proxy = false
+// A test can block this thread for longer than a server keeps an idle connection open.
+axios.defaults.httpAgent = new Agent({ keepAlive: false })
 axios.defaults.adapter = (config) =>
   device.online
     ? sendOverHttp(config)

@@ -3,12 +3,13 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState } from 'react'
 import { Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { spacing } from '@/constants'
-import { Button, IconButton } from '../Button'
+import { Button } from '../Button'
 import { Icon } from '../Icon'
 import { Sheet } from '../overlay/Sheet'
 import { Text } from '../Text'
 import { useColors, useScheme } from '../theme'
 import { Touchable } from '../Touchable'
+import { ClearButton } from './ClearButton'
 import { useInputStyles } from './Field'
 import { type MomentInputProps, type MomentMode, momentOf, valueOf } from './moments'
 
@@ -30,7 +31,7 @@ function pickOnAndroid(mode: MomentMode, value: Date, onPicked: (moment: Date) =
 
 /** A date or time, picked with the phone's own picker. */
 export function MomentInput(props: MomentInputProps) {
-  const { mode, label, value, onChange, clearable = true, invalid } = props
+  const { mode, label, value, onChange, invalid } = props
   const inputStyles = useInputStyles()
   const scheme = useScheme()
   const colors = useColors()
@@ -58,14 +59,7 @@ export function MomentInput(props: MomentInputProps) {
           {shown}
         </Text>
       </Touchable>
-      {clearable && value !== '' && (
-        <IconButton
-          icon="x"
-          label={`Clear ${label}`}
-          tone="secondary"
-          onPress={() => onChange('')}
-        />
-      )}
+      <ClearButton {...props} />
       {draft && (
         <Sheet
           flush

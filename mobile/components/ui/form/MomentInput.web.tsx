@@ -2,8 +2,8 @@ import { localDateOf } from '@agent-deal/shared'
 import { type CSSProperties, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react'
 import { View } from 'react-native'
 import { fonts, sizes } from '@/constants'
-import { IconButton } from '../Button'
 import { useColors } from '../theme'
+import { ClearButton } from './ClearButton'
 import { useInputStyles } from './Field'
 import { localTimeOf, type MomentInputProps, type MomentMode, momentOf } from './moments'
 
@@ -30,7 +30,7 @@ function textOf(mode: MomentMode, value: string): string {
 
 /** A date or time, typed or picked in the browser's own input. */
 export function MomentInput({ ref, ...props }: MomentInputProps) {
-  const { mode, label, value, onChange, clearable = true, invalid } = props
+  const { mode, label, value, onChange, invalid } = props
   const styles = useInputStyles()
   const colors = useColors()
   const input = useRef<HTMLInputElement>(null)
@@ -68,14 +68,7 @@ export function MomentInput({ ref, ...props }: MomentInputProps) {
         }}
         style={{ ...inputStyle, color: value ? colors.heading : colors.secondary }}
       />
-      {clearable && value !== '' && (
-        <IconButton
-          icon="x"
-          label={`Clear ${label}`}
-          tone="secondary"
-          onPress={() => onChange('')}
-        />
-      )}
+      <ClearButton {...props} />
     </View>
   )
 }
