@@ -1,7 +1,7 @@
 import { acceptedOfferOf, type DealFile } from '@agent-deal/shared'
 import { useState } from 'react'
 import { Notice } from '@/components/ui'
-import { editDeal } from './dealMenu'
+import { editDates } from './dealMenu'
 
 /** An offer does not carry its deadlines, so one accepted here asks for them. */
 export function CheckDatesPrompt({ file }: { file: DealFile }) {
@@ -13,7 +13,7 @@ export function CheckDatesPrompt({ file }: { file: DealFile }) {
 
   function check() {
     setCheckedId(acceptedId)
-    editDeal(file.id)
+    editDates(file.id)
   }
 
   return (

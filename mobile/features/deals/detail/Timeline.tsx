@@ -1,7 +1,7 @@
 import {
   addDays,
   type CalendarDate,
-  dueLabel,
+  dateWithDayOff,
   type Deal,
   daysBetween,
   describeCountdown,
@@ -20,11 +20,12 @@ import {
 } from '@agent-deal/shared'
 import { memo, type PropsWithChildren } from 'react'
 import { View } from 'react-native'
-import { Card, Checkbox, Chip, ListRow, Section, Text, themed } from '@/components/ui'
+import { Card, Checkbox, Chip, ListRow, Section, Text, themed, Touchable } from '@/components/ui'
 import { sizes, spacing } from '@/constants'
 import { saveAtOnce } from '@/features/saving'
+import { DueChip } from '@/features/tasks'
 import { useToday } from '@/hooks'
-import { editDeal, shareDates } from './dealMenu'
+import { editDates, shareDates } from './dealMenu'
 
 interface TimelineProps {
   file: DealFile
@@ -72,7 +73,7 @@ export const Timeline = memo(function Timeline({ file, onTickClosing }: Timeline
               unset.length > 0 ? `Not set: ${unset.join(', ')}` : 'Tasks can follow a key date.'
             }
             style={entries.length > 0 && styles.below}
-            onPress={() => editDeal(deal.id)}
+            onPress={() => editDates(deal.id)}
           />
         )}
       </Card>
@@ -135,11 +136,15 @@ function MilestoneRow({ deal, milestone, today, onTickClosing }: MilestoneRowPro
           <View style={[styles.dot, field === 'closedOn' && styles.closed]} />
         )}
       </View>
-      <View style={styles.words}>
+      <Touchable
+        accessibilityHint="Changes the date"
+        onPress={() => editDates(deal.id)}
+        style={styles.words}
+      >
         <View style={styles.names}>
           <Text variant={item ? 'strong' : 'body'}>{label}</Text>
           <Text variant="small" tone="secondary">
-            {shortDate(date, today)}
+            {dateWithDayOff(date, today)}
           </Text>
         </View>
         {met && <Chip label="Met" tone="success" />}
@@ -150,9 +155,9 @@ function MilestoneRow({ deal, milestone, today, onTickClosing }: MilestoneRowPro
               tone={urgencyOf(item, today) === 'soon' ? 'warning' : 'secondary'}
             />
           ) : (
-            <Chip label={dueLabel(date, today)} tone={date < today ? 'danger' : 'warning'} />
+            <DueChip item={item} today={today} />
           ))}
-      </View>
+      </Touchable>
     </>
   )
 }

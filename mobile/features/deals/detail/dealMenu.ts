@@ -16,6 +16,9 @@ import { confirmDeleteDeal } from '../confirmDeleteDeal'
 
 export const editDeal = (id: string) => router.navigate(`/deals/${id}/edit`)
 
+/** Deal edit with the key dates on top. */
+export const editDates = (id: string) => router.navigate(`/deals/${id}/edit?first=dates`)
+
 export async function shareDates(text: string): Promise<void> {
   try {
     if ((await shareText(text)) === 'copied') showToast({ message: 'Dates copied' })

@@ -2,6 +2,7 @@ import {
   type ConfirmedStage,
   DEAL_DEFAULTS,
   type DealFile,
+  dealFormInput,
   type DealFormValues,
   type DealPatch,
   editedDealFields,
@@ -10,16 +11,19 @@ import {
   putDeal,
   STAGE_LABELS,
   stageThenFields,
+  withDealFields,
 } from '@agent-deal/shared'
 import { router } from 'expo-router'
 import { useState } from 'react'
-import { Button, FormError, FormScreen, goBack } from '@/components/ui'
+import { Button, FormScreen, goBack } from '@/components/ui'
 import { WithDeal } from '@/features/saving'
 import { newId } from '@/stores'
 import { confirmDeleteDeal } from '../confirmDeleteDeal'
 import { useDealsView } from '../dealsView'
 import { StageSheet } from '../stages/StageSheet'
 import { DealFields } from './DealFields'
+import { FormProblems } from './FormProblems'
+import { TaskMovesSummary } from './TaskMovesPreview'
 import { useDealForm } from './useDealForm'
 
 export function NewDealScreen() {
@@ -39,18 +43,22 @@ export function NewDealScreen() {
       title="New deal"
       saving={form.formState.isSubmitting}
       onSave={form.handleSubmit(submit)}
-      footer={<FormError control={form.control} />}
+      footer={<FormProblems form={form} />}
     >
       <DealFields form={form} opened={null} />
     </FormScreen>
   )
 }
 
-export function EditDealScreen({ id }: { id: string }) {
-  return <WithDeal id={id}>{(file) => <EditDeal key={file.id} file={file} />}</WithDeal>
+export function EditDealScreen({ id, datesFirst }: { id: string; datesFirst: boolean }) {
+  return (
+    <WithDeal id={id}>
+      {(file) => <EditDeal key={file.id} file={file} datesFirst={datesFirst} />}
+    </WithDeal>
+  )
 }
 
-function EditDeal({ file }: { file: DealFile }) {
+function EditDeal({ file, datesFirst }: { file: DealFile; datesFirst: boolean }) {
   // The form keeps to the deal as it opened, whatever a sync brings, and sends only what differs.
   const [opened, setOpened] = useState(file.deal)
   const [confirming, setConfirming] = useState<{ stage: ConfirmedStage; fields: DealPatch }>()
@@ -62,19 +70,21 @@ function EditDeal({ file }: { file: DealFile }) {
     goBack(detail)
   }
 
-  function adoptStage({ stage, closedOn }: DealFile['deal']) {
-    setOpened({ ...opened, stage, closedOn })
-    form.setValue('stage', stage)
-    form.setValue('closedOn', closedOn ?? '')
-    const message = `This deal was moved to ${STAGE_LABELS[stage]} on another device. Check its stage and save again.`
-    form.setError('root', { message })
+  /** Starts again from the deal as it now stands, with the agent's other changes on top. */
+  function reopen(fields: DealPatch) {
+    const { deal } = file
+    setOpened(deal)
+    form.reset(dealFormInput(deal))
+    form.reset(dealFormInput(withDealFields(file, fields).deal), { keepDefaultValues: true })
+    const moved = `This deal was moved to ${STAGE_LABELS[deal.stage]} on another device.`
+    form.setError('root', { message: `${moved} Check it and save again.` })
   }
 
   async function submit(values: DealFormValues) {
     const { stage } = values
     const fields = editedDealFields(opened, values)
     const moving = stage !== opened.stage && stage !== file.deal.stage
-    if (moving && file.deal.stage !== opened.stage) return adoptStage(file.deal)
+    if (moving && file.deal.stage !== opened.stage) return reopen(fields)
     if (moving && needsConfirming(stage)) return setConfirming({ stage, fields })
     if (await save(stageThenFields(file, moving ? stage : null, fields))) leave()
   }
@@ -90,9 +100,14 @@ function EditDeal({ file }: { file: DealFile }) {
       title="Edit deal"
       saving={form.formState.isSubmitting}
       onSave={form.handleSubmit(submit)}
-      footer={<FormError control={form.control} />}
+      footer={
+        <>
+          <TaskMovesSummary form={form} opened={opened} file={file} />
+          <FormProblems form={form} />
+        </>
+      }
     >
-      <DealFields form={form} opened={opened} file={file} />
+      <DealFields form={form} opened={opened} file={file} datesFirst={datesFirst} />
       <Button
         variant="dangerGhost"
         icon="trash"

@@ -17,14 +17,15 @@ interface DealFieldsProps {
   opened: Deal | null
   /** The deal as it stands now, with its tasks. */
   file?: DealFile
+  datesFirst?: boolean
 }
 
-export function DealFields({ form, opened, file }: DealFieldsProps) {
+export function DealFields({ form, opened, file, datesFirst }: DealFieldsProps) {
   const { control } = form
   const stage = useWatch({ control, name: 'stage' })
   const choices = stageChoices(opened).map((value) => ({ value, label: STAGE_LABELS[value] }))
   const clearing = opened !== null && isGoingBackOnMarket(opened.stage, stage)
-  return (
+  const details = (
     <>
       <TextField
         control={control}
@@ -49,7 +50,10 @@ export function DealFields({ form, opened, file }: DealFieldsProps) {
         kind="percent"
         placeholder="3.0"
       />
-
+    </>
+  )
+  const dates = (
+    <>
       <Section title="Key dates" />
       <KeyDateFields form={form} withContract={!clearing} />
       {clearing && (
@@ -58,8 +62,15 @@ export function DealFields({ form, opened, file }: DealFieldsProps) {
       {opened?.stage === 'closed' && (
         <DateField control={control} name="closedOn" label="Closed on" clearable={false} />
       )}
-      {file && opened && !clearing && <TaskMovesPreview form={form} opened={opened} file={file} />}
-
+      {file && opened && <TaskMovesPreview form={form} opened={opened} file={file} />}
+    </>
+  )
+  return (
+    <>
+      {datesFirst && dates}
+      {datesFirst && <Section title="Details" />}
+      {details}
+      {!datesFirst && dates}
       <TextField
         control={control}
         name="note"

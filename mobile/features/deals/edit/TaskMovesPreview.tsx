@@ -2,12 +2,14 @@ import {
   type CalendarDate,
   changedFields,
   countOf,
-  shortDate,
+  dateWithDayOff,
   type Deal,
   type DealFile,
+  isGoingBackOnMarket,
   type TaskMove,
   taskMovesFor,
 } from '@agent-deal/shared'
+import { useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 import { Card, Text } from '@/components/ui'
 import { useToday } from '@/hooks'
@@ -20,14 +22,36 @@ interface PreviewProps {
   file: DealFile
 }
 
-/** What saving the form's dates will do to the deal's tasks. */
-export function TaskMovesPreview({ form, opened, file }: PreviewProps) {
-  const today = useToday()
+function useTaskMoves({ form, opened, file }: PreviewProps) {
   const changed = changedFields(opened, useTypedDates(form))
-  const { moving, fixed } = taskMovesFor(file, { ...file.deal, ...changed })
+  // Back on market has a confirmation of its own, which covers the contract's dates.
+  const clearing = isGoingBackOnMarket(
+    opened.stage,
+    useWatch({ control: form.control, name: 'stage' }),
+  )
+  return taskMovesFor(file, clearing ? file.deal : { ...file.deal, ...changed })
+}
+
+/** Beside Save, since the preview itself may be scrolled out of sight. */
+export function TaskMovesSummary(props: PreviewProps) {
+  const { moving } = useTaskMoves(props)
+  if (moving.length === 0) return null
+  return (
+    <Text variant="smallStrong" tone="accent" aria-live="polite" style={centered}>
+      Saving moves {countOf(moving.length, 'task')}, listed under the dates
+    </Text>
+  )
+}
+
+const centered = { textAlign: 'center' } as const
+
+/** What saving the form's dates will do to the deal's tasks. */
+export function TaskMovesPreview(props: PreviewProps) {
+  const today = useToday()
+  const { moving, fixed } = useTaskMoves(props)
   if (moving.length + fixed.length === 0) return null
 
-  const day = (date: CalendarDate | null) => (date ? shortDate(date, today) : 'No date')
+  const day = (date: CalendarDate | null) => (date ? dateWithDayOff(date, today) : 'No date')
   const group = (title: string, moves: TaskMove[]) =>
     moves.length > 0 && (
       <Card role="group" aria-label={title}>

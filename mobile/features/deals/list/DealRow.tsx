@@ -1,7 +1,6 @@
 import {
   type CalendarDate,
   type DealFile,
-  dueLabel,
   formatMoney,
   fullDate,
   isOpenStage,
@@ -17,6 +16,7 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Chip, Icon, Text, Touchable, useCardStyles } from '@/components/ui'
 import { spacing } from '@/constants'
+import { DueChip } from '@/features/tasks'
 import { StageChip } from '../StageChip'
 
 interface DealRowProps {
@@ -42,7 +42,7 @@ export const DealRow = memo(function DealRow({ file, today, showStage, reason }:
       style={[useCardStyles().card, styles.row]}
     >
       <View style={styles.heading}>
-        <Text variant="subheading" numberOfLines={3} style={styles.address}>
+        <Text variant="subheading" style={styles.address}>
           {deal.address}
         </Text>
         {price !== null && <Text variant="figureSmall">{formatMoney(price)}</Text>}
@@ -50,7 +50,7 @@ export const DealRow = memo(function DealRow({ file, today, showStage, reason }:
       {(showStage || place !== '') && (
         <View style={styles.line}>
           {showStage && <StageChip stage={deal.stage} />}
-          <Text variant="small" tone="secondary" numberOfLines={1} style={styles.grow}>
+          <Text variant="small" tone="secondary" numberOfLines={2} style={styles.grow}>
             {place}
           </Text>
         </View>
@@ -85,21 +85,16 @@ function ItemLine({ item, today }: { item: Item; today: CalendarDate }) {
       >
         {item.title}
       </Text>
-      {item.dueOn !== null && (
-        <Chip
-          label={dueLabel(item.dueOn, today)}
-          tone={item.dueOn < today ? 'danger' : 'secondary'}
-        />
-      )}
+      {item.dueOn !== null && <DueChip item={item} today={today} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   row: { marginBottom: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 12, gap: 2 },
-  // Wraps, so that large text puts the price or the date on a line of its own.
+  // Wraps, so that a long address or large text puts the price or the date on a line of its own.
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
-  address: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  address: { flexGrow: 1, flexShrink: 1 },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   grow: { flex: 1 },

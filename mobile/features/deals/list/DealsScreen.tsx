@@ -93,7 +93,7 @@ export function DealsScreen() {
         <Input
           label="Search deals"
           icon="search"
-          placeholder="Address, city, note or task"
+          placeholder="Search all deals"
           inputMode="search"
           enterKeyHint="search"
           autoCapitalize="none"

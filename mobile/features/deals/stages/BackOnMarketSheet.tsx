@@ -16,7 +16,8 @@ export function BackOnMarketSheet(props: StageSheetProps) {
   return (
     <StageSheetFrame
       {...status}
-      title={`Put ${edited.deal.address} back on the market?`}
+      title="Put it back on the market?"
+      address={edited.deal.address}
       confirmLabel="Back on market"
       onConfirm={() => save([...stageThenFields(seen, 'listing', fields), ...reopened])}
       onClose={props.onClose}

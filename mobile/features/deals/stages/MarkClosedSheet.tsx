@@ -24,7 +24,8 @@ export function MarkClosedSheet(props: StageSheetProps) {
   return (
     <StageSheetFrame
       {...status}
-      title={`Mark ${opened.address} closed?`}
+      title="Mark this deal closed?"
+      address={opened.address}
       confirmLabel="Mark closed"
       isDirty={formState.isDirty}
       onConfirm={confirm}

@@ -1,9 +1,10 @@
 import { countOf, type Task } from '@agent-deal/shared'
 import type { PropsWithChildren } from 'react'
-import { Button, Notice, Sheet, SwitchRow } from '@/components/ui'
+import { Button, Notice, Sheet, SwitchRow, Text } from '@/components/ui'
 
 interface FrameProps extends PropsWithChildren {
   title: string
+  address: string
   confirmLabel: string
   saving: boolean
   problem: string | null
@@ -13,7 +14,7 @@ interface FrameProps extends PropsWithChildren {
 }
 
 export function StageSheetFrame(props: FrameProps) {
-  const { confirmLabel, saving, problem, onConfirm, ...sheet } = props
+  const { address, confirmLabel, saving, problem, onConfirm, children, ...sheet } = props
   const footer = (
     <>
       {problem && <Notice tone="danger" message={problem} />}
@@ -21,7 +22,12 @@ export function StageSheetFrame(props: FrameProps) {
       <Button label="Cancel" variant="secondary" onPress={props.onClose} />
     </>
   )
-  return <Sheet {...sheet} footer={footer} />
+  return (
+    <Sheet {...sheet} footer={footer}>
+      <Text variant="strong">{address}</Text>
+      {children}
+    </Sheet>
+  )
 }
 
 const TITLES_NAMED = 3

@@ -10,7 +10,8 @@ export function WithdrawSheet(props: StageSheetProps) {
   return (
     <StageSheetFrame
       {...status}
-      title={`Withdraw ${edited.deal.address}?`}
+      title="Withdraw this deal?"
+      address={edited.deal.address}
       confirmLabel="Withdraw"
       onConfirm={() => save([...stageThenFields(seen, 'withdrawn', fields), ...wrapUp.ticks])}
       onClose={props.onClose}

@@ -2,5 +2,6 @@ import { useLocalSearchParams } from 'expo-router'
 import { EditDealScreen } from '@/features/deals'
 
 export default function EditDealRoute() {
-  return <EditDealScreen id={useLocalSearchParams<{ id: string }>().id} />
+  const { id, first } = useLocalSearchParams<{ id: string; first?: string }>()
+  return <EditDealScreen id={id} datesFirst={first === 'dates'} />
 }
