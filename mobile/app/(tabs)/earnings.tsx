@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui'
-
-export default function EarningsTab() {
-  return <Screen title="Earnings" />
-}
+export { EarningsScreen as default } from '@/features/earnings'

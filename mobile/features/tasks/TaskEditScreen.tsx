@@ -1,8 +1,6 @@
-import { BLANK_TASK, type DealFile, findRow } from '@agent-deal/shared'
+import { BLANK_TASK } from '@agent-deal/shared'
 import { useLocalSearchParams } from 'expo-router'
-import { useState } from 'react'
-import { EmptyState, goBack, Screen } from '@/components/ui'
-import { WithDeal } from '@/features/saving'
+import { WithDeal, WithRow } from '@/features/saving'
 import { TaskForm } from './TaskForm'
 
 type Params = { id: string; taskId?: string; title?: string; dueOn?: string }
@@ -14,31 +12,13 @@ export function TaskEditScreen() {
     <WithDeal id={id}>
       {(file) =>
         taskId ? (
-          <StoredTask key={taskId} file={file} taskId={taskId} />
+          <WithRow file={file} kind="tasks" id={taskId}>
+            {(task) => <TaskForm key={task.id} file={file} draft={task} opened={task} />}
+          </WithRow>
         ) : (
           <TaskForm file={file} draft={{ ...BLANK_TASK, title, dueOn }} />
         )
       }
     </WithDeal>
-  )
-}
-
-/** Holds on to the task as it first saw it, so that a sync can't disturb the form. */
-function StoredTask({ file, taskId }: { file: DealFile; taskId: string }) {
-  const current = findRow(file, 'tasks', taskId)
-  const [opened, setOpened] = useState(current)
-  if (current && !opened) setOpened(current)
-  if (opened) return <TaskForm file={file} draft={opened} opened={opened} />
-
-  const dealPath = `/deals/${file.id}` as const
-  return (
-    <Screen title="Task" back={dealPath}>
-      <EmptyState
-        icon="listChecks"
-        title="This task is gone"
-        message="It was deleted, here or on another device."
-        action={{ label: 'Go back', onPress: () => goBack(dealPath) }}
-      />
-    </Screen>
   )
 }

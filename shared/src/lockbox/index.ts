@@ -1,2 +1,3 @@
 export * from './lockboxCode'
+export * from './lockboxForm'
 export * from './lockboxText'

@@ -129,3 +129,12 @@ export function blankAs<const Value, Field extends z.ZodType>(value: Value, fiel
 export function bodyObject<Shape extends z.ZodRawShape>(shape: Shape) {
   return z.object(shape, { error: 'This must be a JSON object.' })
 }
+
+/** For forms, where an empty input gets a message of its own. */
+export function requiredAs<Output>(message: string, field: z.ZodType<Output, string | number>) {
+  return z
+    .string()
+    .trim()
+    .min(1, message)
+    .pipe(field as z.ZodType<Output, string>)
+}

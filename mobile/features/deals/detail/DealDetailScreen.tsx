@@ -1,6 +1,8 @@
 import type { ConfirmedStage, DealFile } from '@agent-deal/shared'
 import { useCallback, useState } from 'react'
 import { IconButton, Screen, showMenu } from '@/components/ui'
+import { LockboxSection } from '@/features/lockbox'
+import { OfferSection } from '@/features/offers'
 import { WithDeal } from '@/features/saving'
 import { ChecklistOffer, TaskSection } from '@/features/tasks'
 import { StageSheet } from '../stages/StageSheet'
@@ -36,6 +38,8 @@ function DealDetail({ file }: { file: DealFile }) {
       <ChecklistOffer file={file} />
       <Timeline file={file} onTickClosing={markClosed} />
       <TaskSection file={file} />
+      <OfferSection file={file} />
+      <LockboxSection deal={file.deal} />
       <DealNote note={file.deal.note} />
       {confirming && (
         <StageSheet stage={confirming} file={file} onClose={() => setConfirming(null)} />

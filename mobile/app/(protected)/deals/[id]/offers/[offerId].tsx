@@ -1,0 +1,1 @@
+export { OfferEditScreen as default } from '@/features/offers'

@@ -1,0 +1,2 @@
+export * from './OfferEditScreen'
+export * from './OfferSection'
