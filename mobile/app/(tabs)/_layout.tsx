@@ -2,10 +2,12 @@ import { Tabs } from 'expo-router/js-tabs'
 import { tabOptions, useTabsProps } from '@/components/ui'
 import { useRole } from '@/features/account'
 import { useAgendaBadge } from '@/features/agenda'
+import { useUnfiledDocuments } from '@/features/documents'
 
 export default function TabsLayout() {
   const isAdmin = useRole() === 'admin'
   const badge = useAgendaBadge()
+  const unfiledCount = useUnfiledDocuments().length
   return (
     <Tabs {...useTabsProps()}>
       <Tabs.Protected guard={!isAdmin}>
@@ -14,7 +16,10 @@ export default function TabsLayout() {
           name="agenda"
           options={{ ...tabOptions('Agenda', 'calendarCheck'), ...badge }}
         />
-        <Tabs.Screen name="capture" options={tabOptions('Capture', 'camera')} />
+        <Tabs.Screen
+          name="capture"
+          options={{ ...tabOptions('Capture', 'camera'), tabBarBadge: unfiledCount || undefined }}
+        />
         <Tabs.Screen name="earnings" options={tabOptions('Earnings', 'wallet')} />
       </Tabs.Protected>
       <Tabs.Protected guard={isAdmin}>

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui'
-
-export default function CaptureTab() {
-  return <Screen title="Capture" />
-}
+export { CaptureTab as default } from '@/features/documents'

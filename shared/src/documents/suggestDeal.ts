@@ -1,6 +1,7 @@
 import type { DealFile } from '../deals/dealFile'
 import { isOpenStage } from '../deals/stages'
 import { compareItems, compareText, openItemsOf } from '../items/openItems'
+import { searchDeals } from '../search'
 import type { DocumentType } from './document'
 
 /** Whole words, so that "Call the contractor" is no contract and "another" no other. */
@@ -13,7 +14,7 @@ const TYPE_WORDS: Record<DocumentType, RegExp> = {
   other: /\bother\b/i,
 }
 
-export function compareByLastUpdate(a: DealFile, b: DealFile): number {
+function compareByLastUpdate(a: DealFile, b: DealFile): number {
   return compareText(b.deal.updatedAt, a.deal.updatedAt) || compareText(a.id, b.id)
 }
 
@@ -33,4 +34,16 @@ export function suggestDeal(
     .filter((item) => item.type === 'task' && TYPE_WORDS[type].test(item.title))
     .sort(compareItems)
   return nearest?.deal.id ?? [...files].sort(compareByLastUpdate)[0]?.id
+}
+
+/** The picker's order: the suggestion, open deals, then past ones, each by last update. */
+export function dealsToFileTo(
+  files: readonly DealFile[],
+  query: string,
+  suggestedId: string | undefined,
+): DealFile[] {
+  const rank = ({ id, deal }: DealFile) =>
+    id === suggestedId ? 0 : isOpenStage(deal.stage) ? 1 : 2
+  const ordered = [...files].sort((a, b) => rank(a) - rank(b) || compareByLastUpdate(a, b))
+  return query.trim() === '' ? ordered : searchDeals(ordered, query).map(({ file }) => file)
 }

@@ -4,13 +4,14 @@ import { useEffect, useRef } from 'react'
 import { holdPageExit } from '@/services/device/pageExit'
 import { confirmDiscard } from '../overlay/dialogs'
 
-const ifDiscarded = (leave: () => void) => void confirmDiscard().then((agreed) => agreed && leave())
+const ifAgreed = (ask: typeof confirmDiscard, leave: () => void) =>
+  void ask().then((agreed) => agreed && leave())
 
 /**
  * Asks before a changed form is left, whichever way. After a save or a delete, call the returned
  * function and then navigate: `allowLeaving(); goBack()`.
  */
-export function useLeaveGuard(isDirty: boolean): () => void {
+export function useLeaveGuard(isDirty: boolean, ask = confirmDiscard): () => void {
   const navigation = useNavigation()
   const isFocused = useIsFocused()
   const allowed = useRef(false)
@@ -27,19 +28,19 @@ export function useLeaveGuard(isDirty: boolean): () => void {
       navigation.dispatch(data.action)
     }
     if (allowed.current) leave()
-    else ifDiscarded(leave)
+    else ifAgreed(ask, leave)
   })
 
   useEffect(() => {
     if (!isDirty || !isFocused || allowed.current) return
     releasePage.current = holdPageExit((proceed) =>
-      ifDiscarded(() => {
+      ifAgreed(ask, () => {
         allowed.current = true
         proceed()
       }),
     )
     return releasePage.current
-  }, [isDirty, isFocused])
+  }, [isDirty, isFocused, ask])
 
   return allowLeaving
 }

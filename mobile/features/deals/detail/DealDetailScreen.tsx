@@ -1,6 +1,7 @@
 import type { ConfirmedStage, DealFile } from '@agent-deal/shared'
 import { useCallback, useState } from 'react'
 import { IconButton, Screen, showMenu } from '@/components/ui'
+import { DocumentSection } from '@/features/documents'
 import { LockboxSection } from '@/features/lockbox'
 import { OfferSection } from '@/features/offers'
 import { WithDeal } from '@/features/saving'
@@ -39,6 +40,7 @@ function DealDetail({ file }: { file: DealFile }) {
       <Timeline file={file} onTickClosing={markClosed} />
       <TaskSection file={file} />
       <OfferSection file={file} />
+      <DocumentSection file={file} />
       <LockboxSection deal={file.deal} />
       <DealNote note={file.deal.note} />
       {confirming && (
