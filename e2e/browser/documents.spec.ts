@@ -46,6 +46,7 @@ test.describe('from a deal', () => {
     await goOffline(page)
     await fileAddendum(page)
     await expect(button(page, /Addendum.*Queued/)).toBeVisible()
+    await expectAccessible(page)
     await goOnline(page)
     await expect(button(page, /Addendum.*Done/)).toBeVisible()
   })

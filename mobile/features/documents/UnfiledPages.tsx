@@ -13,7 +13,7 @@ export function useUnfiledDocuments(): LocalDocument[] {
 
 export function whyUnfiled({ address }: LocalDocument): string {
   const cause = address
-    ? `Deleted from ${address} elsewhere before it was sent.`
+    ? `Not sent: it or its deal, ${address}, was deleted on another device.`
     : 'It has no deal.'
   return `${cause} This device has the only copy.`
 }
