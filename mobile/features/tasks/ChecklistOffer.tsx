@@ -1,4 +1,4 @@
-import { type DealFile, hasUsualTasksToAdd, STAGE_LABELS } from '@agent-deal/shared'
+import { type DealFile, enteredStage, hasUsualTasksToAdd, STAGE_LABELS } from '@agent-deal/shared'
 import { useState } from 'react'
 import { Notice } from '@/components/ui'
 import { useToday } from '@/hooks'
@@ -11,9 +11,12 @@ import { ChecklistSheet } from './ChecklistSheet'
 export function ChecklistOffer({ file }: { file: DealFile }) {
   const { stage } = file.deal
   const today = useToday()
-  const [settledStage, setSettledStage] = useState(stage)
+  const [seen, setSeen] = useState({ deal: file.deal, entered: false })
   const [choosing, setChoosing] = useState(false)
-  const isDue = file.tasks.length === 0 || stage !== settledStage
+  if (stage !== seen.deal.stage) {
+    setSeen({ deal: file.deal, entered: enteredStage(seen.deal, file.deal) })
+  }
+  const isDue = file.tasks.length === 0 || seen.entered
 
   return (
     <>
@@ -29,7 +32,7 @@ export function ChecklistOffer({ file }: { file: DealFile }) {
           file={file}
           onClose={() => {
             setChoosing(false)
-            setSettledStage(stage)
+            setSeen({ deal: file.deal, entered: false })
           }}
         />
       )}
