@@ -199,3 +199,25 @@ test('key dates are ticked, shared and closed from the timeline', async ({ page,
   await button('Past deals').click()
   await expect(row('12 Oak St')).toHaveAccessibleName('12 Oak St, $400,000, Closed, March 10, 2027')
 })
+
+test('an accepted offer asks for its dates and offers the checklist beside its undo', async ({
+  page,
+  agent,
+  seed,
+}) => {
+  const deal = await seed.deal()
+  await seed.task(deal, { title: 'Open house' })
+  await seed.offer(deal, { price: 400_000 })
+  const { button, input, row } = dealScreens(page)
+  await signInAt(page, agent)
+  await row('12 Oak St').click()
+  await button(/^Accept/).click()
+  await button('Undo').click()
+  await expect(button('Check dates')).toBeHidden()
+  await expect(button('Choose tasks')).toBeHidden()
+  await button(/^Accept/).click()
+  await expect(button('Choose tasks')).toBeInViewport()
+  await button('Check dates').click()
+  await expect(input('Inspection deadline')).toBeInViewport()
+  await expect(input('Contract acceptance')).toHaveValue('2027-03-10')
+})

@@ -17,18 +17,9 @@ import {
   taskMovesFor,
 } from '../src'
 import { anyFile, nearDate, SEEDED } from './support/arbitraries'
+import { CONTRACT, TODAY } from './support/contract'
 import { DEAL_ID, EditedDeal } from './support/EditedDeal'
 import { fileOf, ruleOf } from './support/rows'
-
-const TODAY = '2027-03-10'
-const CONTRACT = {
-  stage: 'contract',
-  contractPrice: 400_000,
-  acceptedOn: '2027-03-01',
-  inspectionBy: '2027-03-08',
-  inspectionMet: true,
-  closingOn: '2027-04-02',
-} as const
 
 const submit = (deal: Deal, typed: Partial<DealFormInput>) =>
   dealFormSchema(deal, TODAY).safeParse({ ...dealFormInput(deal), ...typed })
@@ -155,7 +146,7 @@ describe('a stage change with other edits', () => {
 
 describe('moving a key date', () => {
   test('moves the undone tasks tied to it, and lists the fixed ones that stay', () => {
-    const file = fileOf(CONTRACT, [
+    const file = fileOf({ ...CONTRACT, closingOn: '2027-04-02' }, [
       { title: 'Walk-through', dueRule: ruleOf('closingOn', -1) },
       { title: 'Done', dueRule: ruleOf('closingOn', -9), done: true, doneDueOn: '2027-03-24' },
       { title: 'Earnest money', dueRule: ruleOf('acceptedOn', 3) },

@@ -18,17 +18,8 @@ import {
   unsetContractDates,
 } from '../src'
 import { anyFile, anyFiles, nearDate, SEEDED } from './support/arbitraries'
+import { CONTRACT, TODAY } from './support/contract'
 import { atMinute, fileOf, idOf, ruleOf } from './support/rows'
-
-const TODAY = '2027-03-10'
-const CONTRACT = {
-  stage: 'contract',
-  contractPrice: 400_000,
-  acceptedOn: '2027-03-01',
-  inspectionBy: '2027-03-08',
-  inspectionMet: true,
-  closingOn: '2027-05-31',
-} as const
 
 const titles = (tasks: { title: string }[]) => tasks.map(({ title }) => title)
 

@@ -1,5 +1,5 @@
 import type { ConfirmedStage, DealFile } from '@agent-deal/shared'
-import { useCallback, useState } from 'react'
+import { useCallback, useDeferredValue, useState } from 'react'
 import { IconButton, Screen, showMenu } from '@/components/ui'
 import { DocumentSection } from '@/features/documents'
 import { LockboxSection } from '@/features/lockbox'
@@ -18,6 +18,8 @@ export function DealDetailScreen({ id }: { id: string }) {
 
 function DealDetail({ file }: { file: DealFile }) {
   const [confirming, setConfirming] = useState<ConfirmedStage | null>(null)
+  // The top of the page paints first, and the long sections follow it.
+  const painted = useDeferredValue(true, false)
   const markClosed = useCallback(() => setConfirming('closed'), [])
   return (
     <Screen
@@ -38,11 +40,15 @@ function DealDetail({ file }: { file: DealFile }) {
       <CheckDatesPrompt file={file} />
       <ChecklistOffer file={file} />
       <Timeline file={file} onTickClosing={markClosed} />
-      <TaskSection file={file} />
-      <OfferSection file={file} />
-      <DocumentSection file={file} />
-      <LockboxSection deal={file.deal} />
-      <DealNote note={file.deal.note} />
+      {painted && (
+        <>
+          <TaskSection file={file} />
+          <OfferSection file={file} />
+          <DocumentSection file={file} />
+          <LockboxSection deal={file.deal} />
+          <DealNote note={file.deal.note} />
+        </>
+      )}
       {confirming && (
         <StageSheet stage={confirming} file={file} onClose={() => setConfirming(null)} />
       )}
