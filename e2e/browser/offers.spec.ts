@@ -112,6 +112,18 @@ test('offline, undoing an accept restores the deal and every other offer', async
   expect((await seed.pull()).deals).toEqual(before.deals)
 })
 
+test('a double tap on Decline declines one offer', async ({ page, agent, seed }) => {
+  const deal = await seed.deal()
+  await seed.offer(deal, { buyerLabel: 'Lee', price: 410_000 })
+  await seed.offer(deal, { buyerLabel: 'Ortiz', price: 400_000 })
+  await page.clock.install()
+  await signIn(page, agent)
+  await openDeal(page)
+  await page.clock.pauseAt(Date.now() + 60_000)
+  await answer(page, 'Lee', 'Decline').dblclick({ delay: 30 })
+  await expect(cards(page)).toHaveText([/Ortiz.*Pending/, /Lee.*Declined/])
+})
+
 test('an offer expires on screen, and a later expiry revives it', async ({ page, agent, seed }) => {
   const expiresAt = new Date(Date.now() + 600_000).toISOString()
   await seed.offer(await seed.deal(), { buyerLabel: 'Lee', price: 400_000, expiresAt })

@@ -32,7 +32,13 @@ function entriesOf({ earnedLines, pendingLines, otherYearLines }: YearEarnings):
 const keyOf = (entry: Entry) => (typeof entry === 'string' ? entry : entry.deal.id)
 const typeOf = (entry: Entry) => typeof entry
 const renderEntry = ({ item }: { item: Entry }) =>
-  typeof item === 'string' ? <Section title={item} /> : <EarningsRow line={item} />
+  typeof item === 'string' ? (
+    <View style={styles.heading}>
+      <Section title={item} />
+    </View>
+  ) : (
+    <EarningsRow line={item} />
+  )
 
 export function EarningsScreen() {
   const today = useToday()
@@ -94,4 +100,5 @@ function YearList({ year, today }: { year: number; today: string }) {
 const styles = StyleSheet.create({
   picker: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   figures: { marginBottom: spacing.sm },
+  heading: { paddingBottom: spacing.sm },
 })

@@ -6,6 +6,7 @@ import {
   validityAt,
   validityLabel,
 } from '@agent-deal/shared'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { IconButton, showToast, Text, Touchable } from '@/components/ui'
 import { sizes, spacing } from '@/constants'
@@ -30,25 +31,36 @@ interface CodeRowProps {
 export function CodeRow({ deal, code, onEdit }: CodeRowProps) {
   const now = useNow()
   const validity = validityAt(code, now)
-  const { readDigits, put } = useLockboxActions(deal.id)
+  const { readAfresh, put } = useLockboxActions(deal.id)
   const [revealed, reveal] = useRevealed()
+  const [sharing, setSharing] = useState(false)
   const shown = revealed === null || validity === 'valid' ? revealed : WHY_HIDDEN[validity]
 
-  async function validDigits() {
-    const digits = await readDigits(code.id)
-    if (digits === undefined) throw new Error(code.unreadable ? UNREADABLE : NOT_VALID)
-    return digits
+  async function validCode() {
+    const fresh = await readAfresh(code.id)
+    if (!fresh?.code) throw new Error(fresh?.unreadable ? UNREADABLE : NOT_VALID)
+    return { ...fresh, code: fresh.code }
   }
 
   async function toggle() {
     if (revealed !== null) return reveal(null)
-    reveal(validity === 'valid' ? await validDigits() : WHY_HIDDEN[validity])
+    reveal(validity === 'valid' ? (await validCode()).code : WHY_HIDDEN[validity])
   }
 
   async function share() {
-    const outcome = await shareText(lockboxMessage(deal, { ...code, code: await validDigits() }))
+    const outcome = await shareText(lockboxMessage(deal, await validCode()))
+    if (outcome === 'dismissed') return
     if (outcome === 'copied') showToast({ message: 'Lockbox details copied' })
-    if (outcome !== 'dismissed') await put(code.id, { lastSharedAt: records.stamp() })
+    await put(code.id, { lastSharedAt: records.stamp() }).catch(() =>
+      showToast({ message: "The code was shared, but the time of sharing wasn't saved." }),
+    )
+  }
+
+  function shareOnce() {
+    setSharing(true)
+    void share()
+      .catch(showFailure)
+      .finally(() => setSharing(false))
   }
 
   return (
@@ -67,8 +79,8 @@ export function CodeRow({ deal, code, onEdit }: CodeRowProps) {
           icon="share"
           tone="accent"
           label="Share code"
-          disabled={validity !== 'valid'}
-          onPress={() => share().catch(showFailure)}
+          disabled={validity !== 'valid' || sharing}
+          onPress={shareOnce}
         />
         <IconButton icon="pencil" tone="secondary" label="Edit code" onPress={onEdit} />
       </View>

@@ -47,11 +47,11 @@ export function useLockboxActions(dealId: string) {
   }
 
   return {
-    /** Undefined unless the server holds the code to be valid now. */
-    readDigits: async (id: string): Promise<string | undefined> => {
+    /** The code as it is now. It has its digits only if the server holds it to be valid. */
+    readAfresh: async (id: string): Promise<LockboxCode | undefined> => {
       const codes = await fetchCodes(dealId)
       queryClient.setQueryData(queryKey, codes.map(withoutDigits))
-      return codes.find((each) => each.id === id)?.code
+      return codes.find((each) => each.id === id)
     },
     put: (id: string, fields: LockboxPatch) =>
       write(() => {

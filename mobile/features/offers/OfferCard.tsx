@@ -11,6 +11,7 @@ import {
   netToSeller,
   type Offer,
   OFFER_STATUS_LABELS,
+  type OfferAction,
   offerActions,
   type OfferStatus,
   shortDate,
@@ -22,7 +23,6 @@ import { StyleSheet, View } from 'react-native'
 import { Button, Card, Chip, type ChipTone, Text, Touchable } from '@/components/ui'
 import { spacing } from '@/constants'
 import { useToday } from '@/hooks'
-import { answerOffer } from './answerOffer'
 
 const STATUS_TONES: Partial<Record<OfferStatus, ChipTone>> = {
   pending: 'accent',
@@ -37,13 +37,13 @@ interface OfferCardProps {
   status: OfferStatus
   stage: Stage
   counters: readonly Counter[]
-  onCounter: (offerId: string) => void
+  onAction: (action: OfferAction, offer: Offer) => void
 }
 
 const dotted = (parts: (string | null)[]) => parts.filter(Boolean).join(' · ')
 
 export const OfferCard = memo(function OfferCard(props: OfferCardProps) {
-  const { offer, status, stage, counters, onCounter } = props
+  const { offer, status, stage, counters, onAction } = props
   const today = useToday()
   const counter = latestCounter(counters, offer.id)
   const actions = offerActions(stage, status)
@@ -99,9 +99,7 @@ export const OfferCard = memo(function OfferCard(props: OfferCardProps) {
                   ? `Accept at ${formatMoney(counter.price)}`
                   : ACTION_LABELS[action]
               }
-              onPress={() =>
-                action === 'counter' ? onCounter(offer.id) : answerOffer(action, offer, today)
-              }
+              onPress={() => onAction(action, offer)}
             />
           ))}
         </View>

@@ -1,12 +1,22 @@
-import { type DealFile, findRow, rankOffers, showsOffers } from '@agent-deal/shared'
+import {
+  type DealFile,
+  findRow,
+  type Offer,
+  type OfferAction,
+  rankOffers,
+  showsOffers,
+} from '@agent-deal/shared'
 import { router } from 'expo-router'
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Card, Section, Text } from '@/components/ui'
 import { spacing } from '@/constants'
-import { useNow } from '@/hooks'
+import { useNow, useToday } from '@/hooks'
+import { answerOffer } from './answerOffer'
 import { CounterSheet } from './CounterSheet'
 import { OfferCard } from './OfferCard'
+
+const DOUBLE_TAP_MS = 400
 
 export function OfferSection({ file }: { file: DealFile }) {
   const [counteringId, setCounteringId] = useState<string | null>(null)
@@ -30,6 +40,18 @@ export function OfferSection({ file }: { file: DealFile }) {
 }
 
 function RankedOffers({ file, onCounter }: { file: DealFile; onCounter: (id: string) => void }) {
+  const today = useToday()
+  // An answer reorders the cards, so a double tap would land on another offer's button.
+  const [settling, setSettling] = useState(false)
+  const act = useCallback(
+    (action: OfferAction, offer: Offer) => {
+      if (action === 'counter') return onCounter(offer.id)
+      answerOffer(action, offer, today)
+      setSettling(true)
+      setTimeout(() => setSettling(false), DOUBLE_TAP_MS)
+    },
+    [onCounter, today],
+  )
   return (
     <View style={styles.cards}>
       {rankOffers(file.offers, useNow()).map(({ offer, status }) => (
@@ -39,9 +61,10 @@ function RankedOffers({ file, onCounter }: { file: DealFile; onCounter: (id: str
           status={status}
           stage={file.deal.stage}
           counters={file.counters}
-          onCounter={onCounter}
+          onAction={act}
         />
       ))}
+      {settling && <View style={StyleSheet.absoluteFill} />}
     </View>
   )
 }
