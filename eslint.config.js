@@ -73,6 +73,8 @@ const ONE_BY_ONE = ['lucide-react-native', 'date-fns'].map((name) => ({
 const NO_CLOCK =
   'The rules have no clock and no chance of their own: take the value as an argument.'
 
+const NOT_ON_PHONES = { property: 'toSorted', message: 'A phone may lack it. Sort a copy instead.' }
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -147,6 +149,7 @@ export default defineConfig(
     files: MOBILE,
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-properties': ['error', NOT_ON_PHONES],
       'import/no-nodejs-modules': 'error',
     },
   },
@@ -160,6 +163,7 @@ export default defineConfig(
       ],
       'no-restricted-properties': [
         'error',
+        NOT_ON_PHONES,
         { object: 'Date', property: 'now', message: NO_CLOCK },
         { object: 'Math', property: 'random', message: NO_CLOCK },
       ],

@@ -144,6 +144,17 @@ describe('two devices', () => {
     expect((await onServer()).tasks[0].title).toBe('Renamed')
   })
 
+  test('a reply that is read hours late, on waking, does not date later edits back', async () => {
+    let asleepMs = 0
+    const sleeper = await TestDevice.signedIn(server.url, agent, {
+      now: () => Date.now() + asleepMs,
+    })
+    sleeper.network.beforeReply = () => void (asleepMs = DAY_MS)
+    await sleeper.sync()
+    const lagMs = Date.now() + asleepMs - Date.parse(sleeper.stores.records.stamp())
+    expect(lagMs).toBeLessThan(DAY_MS / 2)
+  })
+
   test('a task deleted on one while the other edits it offline stays deleted on both', async () => {
     await phone.save(deleteChild('tasks', task))
     await tablet.save(putTask(task, { note: 'Gate code is with the seller' }))
@@ -191,6 +202,19 @@ describe('two devices', () => {
     await syncBoth()
     expect(tablet.file(dealId).deal.stage).toBe('contract')
     expect(tablet.state.refused[0]?.message).toContain('already moved to Contract')
+  })
+
+  test('a backlog that brings the first pull with it gets the time that a first pull needs', async () => {
+    await phone.save(putTask(task, { title: 'Renamed' }), putTask(task, { note: 'Noted' }))
+    for (const key of phone.disk.entries.keys()) {
+      if (key.includes('/synced/')) phone.disk.entries.delete(key)
+    }
+    await phone.start()
+    phone.network.faultFor = ({ url, timeout = 0 }) =>
+      url === '/sync' && timeout < 60_000 ? 'timeout' : undefined
+    await phone.sync()
+    expect(phone.state).toMatchObject({ problem: null, unsentCount: 0 })
+    expect(phone.file(dealId).tasks).toMatchObject([{ title: 'Renamed', note: 'Noted' }])
   })
 
   test('a first pull of several pages arrives whole', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { deleteChild, deleteDeal, documentsOf } from '@agent-deal/shared'
 import sharp from 'sharp'
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest'
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import {
   ok,
   startTestServer,
@@ -182,6 +182,51 @@ test('a full disk gives a clear message and keeps no half of a document', async 
   phone.disk.beforeChange = () => void (phone.disk.full ||= phone.disk.pages.size === 1)
   await expect(capture()).rejects.toThrow(/Not saved.*storage is full/)
   expect([...local(), ...phone.disk.pages.keys()]).toEqual([])
+})
+
+describe('damage on the device', () => {
+  /** Files a document with no signal, and starts the app again after `damage`. */
+  async function captureThen(damage: (id: string) => void) {
+    phone.network.offline = true
+    const id = await capture()
+    await settle()
+    damage(id)
+    phone.network.offline = false
+    await phone.start()
+    await settle()
+    return id
+  }
+  const garbleEntry = (id: string) =>
+    phone.disk.entries.set(`v1/unsent/${agent.id}/upload/${id}`, '{"key":')
+  const loseFirstPage = (id: string) => phone.disk.pages.delete(`${agent.id}/${id}-1.jpg`)
+
+  test("a damaged entry's pages are offered for filing again", async () => {
+    const id = await captureThen(garbleEntry)
+    expect(local()).toMatchObject([{ id, unfiled: true, pageCount: 2 }])
+    await phone.stores.uploads.refile(id, filing())
+    await expectFiledOnce()
+  })
+
+  test('a missing page is named, the others stay readable, and later documents go', async () => {
+    const id = await captureThen(loseFirstPage)
+    while (phone.timers.size > 0) {
+      phone.runTimers()
+      await settle()
+    }
+    const nextId = await capture()
+    await settle()
+    const problem = expect.stringContaining('Page 1 is missing')
+    expect(local()).toMatchObject([{ id, uploadState: 'failed', problem }])
+    expect(await phone.stores.uploads.pageUri(id, 2)).toBe(photos[1])
+    const done = phone.file(dealId).documents.filter(({ uploadState }) => uploadState === 'done')
+    expect(done).toMatchObject([{ id: nextId }])
+  })
+
+  test('with both, the page that is left is not taken for a leftover', async () => {
+    const id = await captureThen((id) => [garbleEntry(id), loseFirstPage(id)])
+    expect([...phone.disk.pages.values()]).toEqual([photos[1]])
+    expect(await phone.stores.uploads.pageUri(id, 2)).toBe(photos[1])
+  })
 })
 
 test('a forced sign-out keeps pages for their owner alone, and a chosen one clears them', async () => {

@@ -33,11 +33,15 @@ export function refusalIn(status: number, body: unknown): Refusal | undefined {
   return status >= 400 && status < 500 ? refusalSchema.safeParse(body).data : undefined
 }
 
-export function toApiError(error: unknown): ApiError {
+export function toApiError(error: unknown, waitedMs: number): ApiError {
   if (error instanceof ApiError) return error
   if (!isAxiosError<{ message?: unknown } | undefined>(error)) throw error
   if (error.code === 'ERR_CANCELED') return new ApiError('signedOut')
-  if (!error.response) return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline')
+  if (!error.response) {
+    // React Native on Android reports a request that ran out of time as a network error.
+    const timedOut = error.code === 'ETIMEDOUT' || waitedMs >= (error.config?.timeout || Infinity)
+    return new ApiError(timedOut ? 'timeout' : 'offline')
+  }
 
   const { status, data } = error.response
   const refusal = refusalIn(status, data)

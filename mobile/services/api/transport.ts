@@ -19,8 +19,9 @@ export function createTransport(defaults: CreateAxiosDefaults): Requester {
   })
 
   return async <Reply>(request: AxiosRequestConfig, reply?: z.ZodType<Reply>) => {
+    const sentMs = Date.now()
     const response = await http.request<unknown>(request).catch((error: unknown) => {
-      throw toApiError(error)
+      throw toApiError(error, Date.now() - sentMs)
     })
     // A Wi-Fi sign-in page answers 200 to anything, so a success has to look like ours.
     const parsed = reply?.safeParse(response.data)

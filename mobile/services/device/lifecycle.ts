@@ -12,10 +12,15 @@ export function watchLifecycle(listeners: LifecycleListeners): () => void {
     if (state === 'active') listeners.onForeground()
     if (state === 'background') listeners.onBackground()
   })
-  // Not `isInternetReachable`: the brokerage's server may be on the local network.
-  const network = addNetworkStateListener(({ isConnected }) =>
-    listeners.onConnectivity(isConnected !== false),
-  )
+  let lastHeard: string | undefined
+  const network = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+    // Android repeats itself whenever the signal's strength changes, in the background too.
+    const heard = [type, isConnected, isInternetReachable].join()
+    if (heard === lastHeard) return
+    lastHeard = heard
+    // Not `isInternetReachable`: the brokerage's server may be on the local network.
+    listeners.onConnectivity(isConnected !== false)
+  })
   return () => {
     appState.remove()
     network.remove()

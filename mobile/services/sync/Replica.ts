@@ -202,15 +202,16 @@ export class Replica {
     await this.opened
     if (this.loaded !== 'all') return false
     const { api } = this.options
+    const askedMs = this.options.now()
     const sent = await exchange(api, this.queue.sendable(), this.rows.progress.cursor)
     const decided = [...sent.accepted, ...sent.refused.map(({ edit }) => edit)]
 
     let page = sent.pull
     for (; page.hasMore; page = await pullSince(api, page.cursor, true)) {
-      this.rebuild(this.rows.merge(page, this.options.now()))
+      this.rebuild(this.rows.merge(page, askedMs, this.options.now()))
       await this.rows.save()
     }
-    const changed = this.rows.merge(page, this.options.now())
+    const changed = this.rows.merge(page, askedMs, this.options.now())
     // A stamp from before the clock was corrected must not hold later edits ahead of time.
     this.lastEditMs = Math.min(this.lastEditMs, this.serverNow() + 1_000)
     this.queue.markLanded(sent.accepted)

@@ -62,7 +62,7 @@ export class SyncedRows {
   }
 
   /** Takes a pull into memory and names the deals that it changed. */
-  merge(pull: Pull, deviceNowMs: number): string[] {
+  merge(pull: Pull, askedMs: number, readMs: number): string[] {
     const changed = mergePull(this.files, pull)
     for (const [id, file] of changed) {
       if (isEmptyFile(file)) this.files.delete(id)
@@ -73,7 +73,7 @@ export class SyncedRows {
     this.progress = {
       cursor: pull.cursor,
       syncedAt: pull.hasMore ? this.progress.syncedAt : pull.serverTime,
-      clockOffsetMs: Date.parse(pull.serverTime) - deviceNowMs,
+      clockOffsetMs: this.correctedOffset(Date.parse(pull.serverTime), askedMs, readMs),
       fileCount: this.files.size,
     }
     return [...changed.keys()]
@@ -91,6 +91,14 @@ export class SyncedRows {
     if (this.activeIdsUnsaved) entries.push(['active', [...this.activeIds]])
     await this.disk.write(entries)
     this.activeIdsUnsaved = false
+  }
+
+  /**
+   * The server read its clock at some point between the asking and the reading, which are hours
+   * apart when the phone suspends the app. So the offset moves only as far as that proves it wrong.
+   */
+  private correctedOffset(serverMs: number, askedMs: number, readMs: number) {
+    return Math.max(serverMs - readMs, Math.min(this.progress.clockOffsetMs, serverMs - askedMs))
   }
 
   private async readFiles(ids: string[]) {

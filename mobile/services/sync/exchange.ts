@@ -36,8 +36,11 @@ export interface Exchange {
   pull: Pull
 }
 
+const timeoutFor = (expectsFullPage: boolean) =>
+  expectsFullPage ? FULL_PAGE_TIMEOUT_MS : undefined
+
 export function pullSince(api: Requester, since: string | undefined, patient = false) {
-  const timeout = patient || !since ? FULL_PAGE_TIMEOUT_MS : undefined
+  const timeout = timeoutFor(patient || !since)
   return api({ url: '/sync', params: { since }, timeout }, pullReply)
 }
 
@@ -51,7 +54,8 @@ export async function exchange(
   if (sendable.length > 1) {
     const edits = cutBatch(sendable)
     const data = { edits, since: since ?? FIRST_CURSOR }
-    const { results, pull } = await api({ method: 'POST', url: '/sync', data }, batchReply)
+    const request = { method: 'POST', url: '/sync', data, timeout: timeoutFor(!since) }
+    const { results, pull } = await api(request, batchReply)
     return { ...sortOutcomes(sendable, results.slice(0, edits.length)), pull }
   }
   const results = first ? [await sendAlone(api, first)] : []

@@ -58,7 +58,10 @@ export class UploadShelf {
       const upload = uploadSchema.safeParse(value).data
       if (upload) return upload
       // The entry is damaged but its pages may be the only copy: offer to file them again.
-      const pageCount = files.filter((name) => name.startsWith(key)).length
+      const pageCount =
+        pageNumbers(LIMITS.pagesPerDocument).findLast((page) =>
+          files.includes(fileName(key, page)),
+        ) ?? 0
       const unknown = { dealId: '', address: '', type: 'other' as const, createdAt: now }
       return { key, id: key, pageCount, ...unknown, ...UNTRIED }
     })

@@ -16,6 +16,8 @@ jest.mock(
 jest.mock('expo-secure-store', () => {
   const { keychain } = jest.requireActual('./device').device
   return {
+    __esModule: true,
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock, this device only',
     getItemAsync: async (key: string) => keychain.get(key) ?? null,
     setItemAsync: async (key: string, value: string) => void keychain.set(key, value),
     deleteItemAsync: async (key: string) => void keychain.delete(key),

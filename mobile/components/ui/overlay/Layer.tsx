@@ -14,9 +14,9 @@ interface LayerProps extends PropsWithChildren {
  * the system's own sheets too, so hide it before opening one.
  */
 export function Layer({ label, onRequestClose, children }: LayerProps) {
-  // A keyboard that is already up would cover it.
+  // A keyboard that is already up would cover it: a sheet makes room only for one that it saw open.
   useLayoutEffect(() => {
-    if (Platform.OS === 'ios') Keyboard.dismiss()
+    if (Platform.OS !== 'web') Keyboard.dismiss()
   }, [])
 
   if (Platform.OS === 'ios') {
