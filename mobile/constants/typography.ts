@@ -43,6 +43,7 @@ export const typography = {
     textTransform: 'uppercase',
   },
   figureLarge: { fontFamily: fonts.figure, fontSize: 28, lineHeight: 36 },
+  figureMedium: { fontFamily: fonts.figure, fontSize: 22, lineHeight: 28 },
   figure: { fontFamily: fonts.figure, fontSize: 16, lineHeight: 22 },
   figureSmall: { fontFamily: fonts.figure, fontSize: 14, lineHeight: 20 },
 } satisfies Record<string, TextStyle>

@@ -9,8 +9,13 @@ export interface Figure {
   tone?: Tone
 }
 
+/** Any longer, and the largest text setting would break an amount across lines. */
+const LONGEST_LARGE = 8
+
 /** A strip of labelled figures, which wraps instead of clipping a long one. */
 export function Figures({ figures, large }: { figures: readonly Figure[]; large?: boolean }) {
+  const isLong = figures.some(({ value }) => value.length > LONGEST_LARGE)
+  const variant = large ? (isLong ? 'figureMedium' : 'figureLarge') : 'figure'
   return (
     <Card style={styles.strip}>
       {figures.map(({ label, value, tone }) => (
@@ -22,7 +27,7 @@ export function Figures({ figures, large }: { figures: readonly Figure[]; large?
           style={styles.figure}
         >
           <Text variant="label">{label}</Text>
-          <Text variant={large ? 'figureLarge' : 'figure'} tone={tone}>
+          <Text variant={variant} tone={tone}>
             {value}
           </Text>
         </View>

@@ -63,7 +63,7 @@ export class SyncedRows {
 
   /** Takes a pull into memory and names the deals that it changed. */
   merge(pull: Pull, askedMs: number, readMs: number): string[] {
-    const changed = mergePull(this.files, pull)
+    const changed = mergePull(this.files, pull, this.activeIds)
     for (const [id, file] of changed) {
       if (isEmptyFile(file)) this.files.delete(id)
       else this.files.set(id, file)

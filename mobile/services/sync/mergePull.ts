@@ -14,6 +14,7 @@ import {
 export function mergePull(
   files: ReadonlyMap<string, StoredFile>,
   pull: Pull,
+  activeIds: Iterable<string>,
 ): Map<string, StoredFile> {
   const changed = new Map<string, StoredFile>()
   const current = (id: string) => changed.get(id) ?? files.get(id) ?? emptyFile(id)
@@ -27,14 +28,19 @@ export function mergePull(
   // A marker doesn't name its deal, so the files are searched, once for each kind with markers.
   for (const kind of RECORD_KINDS) {
     const unfound = new Set(pull.deleted.filter((each) => each.kind === kind).map(({ id }) => id))
-    for (const file of files.values()) {
+    for (const dealId of likeliestFirst(activeIds, files)) {
       if (unfound.size === 0) break
-      for (const { id } of rowsOf(file, kind)) {
-        if (unfound.delete(id)) changed.set(file.id, withoutRow(current(file.id), kind, id))
+      for (const { id } of rowsOf(current(dealId), kind)) {
+        if (unfound.delete(id)) changed.set(dealId, withoutRow(current(dealId), kind, id))
       }
     }
   }
   return changed
+}
+
+function* likeliestFirst(activeIds: Iterable<string>, files: ReadonlyMap<string, StoredFile>) {
+  yield* activeIds
+  yield* files.keys()
 }
 
 function groupByDeal(rows: readonly Row[]) {
