@@ -53,7 +53,7 @@ test.each([
   expect(new Set(items.map((item) => urgencyOf(item, today))).size).toBe(5)
   expect(items.filter((item) => urgencyOf(item, today) === 'overdue')).toHaveLength(2)
   expect(summaries.filter(({ datesMissing }) => datesMissing)).toHaveLength(1)
-  expect(summaries.map(({ alsoDue }) => alsoDue?.title)).toContain('Inspection deadline')
+  expect(summaries.map(({ alsoDue }) => alsoDue[0]?.title)).toContain('Inspection deadline')
   expect(items.filter(({ deal }) => deal.stage === 'closed')).toHaveLength(1)
   expect(new Set(closedDates.map(yearOf))).toEqual(new Set([yearOf(today), yearOf(today) - 1]))
   expect(closedDates.filter((closedOn) => closedOn > today)).toEqual([])

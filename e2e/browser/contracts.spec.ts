@@ -221,3 +221,15 @@ test('an accepted offer asks for its dates and offers the checklist beside its u
   await expect(input('Inspection deadline')).toBeInViewport()
   await expect(input('Contract acceptance')).toHaveValue('2027-03-10')
 })
+
+test('a withdrawn deal no longer asks for its contract dates', async ({ page, agent, seed }) => {
+  await seed.offer(await seed.deal(), { price: 400_000 })
+  const { button, choose, inSheet, row } = dealScreens(page)
+  await signInAt(page, agent)
+  await row('12 Oak St').click()
+  await button(/^Accept/).click()
+  await expect(button('Check dates')).toBeVisible()
+  await choose('Withdraw')
+  await inSheet('Withdraw').click()
+  await expect(button('Check dates')).toBeHidden()
+})

@@ -148,3 +148,24 @@ test('closing from the form confirms as the menu does, and the date can be corre
   const { tasks } = await seed.pull()
   expect(tasks.filter(({ done }) => done).map(({ title }) => title)).toEqual(['Hand over keys'])
 })
+
+test('what was typed stays on screen when another device deletes the deal', async ({
+  page,
+  agent,
+  seed,
+}) => {
+  const { id } = await seed.deal()
+  const { button, input, row, text } = dealScreens(page)
+  await signIn(page, agent)
+  await row('12 Oak St').click()
+  await button('Edit deal').click()
+  await input('Note').fill('Lender: Pat')
+  await goOffline(page)
+  await expect(text('Offline – changes will sync')).toBeVisible()
+  await agent.api.delete(`/deals/${id}`)
+  await goOnline(page)
+  await expect(text(/^This deal was deleted/)).toBeVisible()
+  await button('Save').click()
+  await expect(text('That deal was not found.')).toBeVisible()
+  await expect(input('Note')).toHaveValue('Lender: Pat')
+})

@@ -188,7 +188,7 @@ test('the Agenda groups every open item, and a tick can be undone', async ({
     .poll(async () => (await seed.pull()).deals.some((deal) => deal.inspectionMet))
     .toBe(true)
   await checkbox(page, 'Closing').click()
-  await expect(page.getByRole('heading', { name: 'Mark 12 Oak St closed?' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Mark this deal closed?' })).toBeVisible()
 })
 
 test('the Agenda moves a task in two taps', async ({ page, seed, agent }) => {
@@ -200,7 +200,9 @@ test('the Agenda moves a task in two taps', async ({ page, seed, agent }) => {
   await expect(shown(page, 'Moved to Wed, Nov 17. No longer follows closing.')).toBeVisible()
 
   await button(page, 'Move Keys').click()
-  await field(page, 'Another date').pressSequentially('12032027')
+  await field(page, 'Another date').fill('2027-12-10')
+  await field(page, 'Another date').fill('2027-12-03')
+  await button(page, 'Move to Fri, Dec 3').click()
   await storedTasks(seed).toMatchObject([{ dueOn: '2027-12-03', dueRule: null }])
 })
 

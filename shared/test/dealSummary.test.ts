@@ -72,13 +72,19 @@ describe("a deal's row", () => {
     ['2027-03-14', undefined],
   ])('behind a stale chore, a deadline on %s gets the second line: %s', (inspectionBy, title) => {
     const { next, alsoDue } = summarizeDeal(fileOf({ inspectionBy }, [STALE_CHORE]), TODAY)
-    expect([next?.title, alsoDue?.title]).toEqual([STALE_CHORE.title, title])
+    expect([next?.title, alsoDue[0]?.title]).toEqual([STALE_CHORE.title, title])
   })
 
   test('never repeats its first item, but shows a second pressing deadline', () => {
-    expect(summarizeDeal(fileOf({ inspectionBy: TODAY }), TODAY).alsoDue).toBeNull()
+    expect(summarizeDeal(fileOf({ inspectionBy: TODAY }), TODAY).alsoDue).toEqual([])
     const both = fileOf({ inspectionBy: '2027-02-01', closingOn: '2027-03-11' })
-    expect(summarizeDeal(both, TODAY).alsoDue?.title).toBe('Closing')
+    expect(summarizeDeal(both, TODAY).alsoDue).toMatchObject([{ title: 'Closing' }])
+  })
+
+  test("a deadline that was never ticked can't hide the next one", () => {
+    const dates = { inspectionBy: '2027-03-05', financingBy: '2027-03-11', closingOn: '2027-03-30' }
+    const { alsoDue } = summarizeDeal(fileOf(dates, [STALE_CHORE]), TODAY)
+    expect(alsoDue.map(({ keyDate }) => keyDate)).toEqual(['inspectionBy', 'financingBy'])
   })
 
   test('says that dates are missing only under contract, while an open task waits on one', () => {

@@ -51,7 +51,7 @@ export function SignInScreen() {
         label="Forgot password"
         variant="ghost"
         small
-        onPress={() => router.push('/forgot-password')}
+        onPress={() => router.navigate('/forgot-password')}
       />
     </AuthScreen>
   )

@@ -34,7 +34,7 @@ export const AgendaItemRow = memo(
           today={today}
           detail={deal.address}
           onTick={tick}
-          onOpen={() => router.push(`/deals/${deal.id}`)}
+          onOpen={() => router.navigate(`/deals/${deal.id}`)}
           trailing={
             item.type === 'task' ? (
               <IconButton

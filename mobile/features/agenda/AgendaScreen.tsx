@@ -10,7 +10,7 @@ import { FlashList } from '@shopify/flash-list'
 import { router } from 'expo-router'
 import { useCallback, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { EmptyState, Screen, Text } from '@/components/ui'
+import { EmptyState, Screen, TapShield, Text } from '@/components/ui'
 import { spacing } from '@/constants'
 import { MarkClosedSheet } from '@/features/deals'
 import { OnceKnown, useRecordListProps } from '@/features/saving'
@@ -49,6 +49,7 @@ export function AgendaScreen() {
         renderItem={renderItem}
         ListEmptyComponent={NothingDue}
       />
+      <TapShield checkboxesOnly key={rows.length} />
       {chosen && <ItemSheet item={chosen} onClose={() => setChosen(undefined)} />}
     </Screen>
   )

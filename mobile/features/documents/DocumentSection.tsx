@@ -20,7 +20,7 @@ export function DocumentSection({ file }: { file: DealFile }) {
     file,
     useLocalDocuments().filter(({ unfiled }) => !unfiled),
   )
-  const capture = () => router.push(`/deals/${file.id}/capture`)
+  const capture = () => router.navigate(`/deals/${file.id}/capture`)
 
   return (
     <Section title="Documents" action={{ label: 'Capture', icon: 'camera', onPress: capture }}>
@@ -38,7 +38,7 @@ export function DocumentSection({ file }: { file: DealFile }) {
                 title={DOCUMENT_TYPE_LABELS[document.type]}
                 subtitle={`${countOf(document.pageCount, 'page')} · ${filedOn}`}
                 trailing={<UploadChip state={document.uploadState} />}
-                onPress={() => router.push(`/documents/${document.id}`)}
+                onPress={() => router.navigate(`/documents/${document.id}`)}
               />
               {document.uploadState === 'failed' && (
                 <View style={styles.failure}>

@@ -48,7 +48,7 @@ export function UnfiledPages() {
       <Notice
         tone="warning"
         message={`${name}. ${whyUnfiled(document)}${more}`}
-        action={{ label: 'View', onPress: () => router.push(`/documents/${document.id}`) }}
+        action={{ label: 'View', onPress: () => router.navigate(`/documents/${document.id}`) }}
       />
       <RefileButton key={document.id} document={document} />
     </View>

@@ -6,7 +6,7 @@ import { OfferForm } from './OfferForm'
 export function OfferEditScreen() {
   const { id, offerId } = useLocalSearchParams<{ id: string; offerId?: string }>()
   return (
-    <WithDeal id={id}>
+    <WithDeal isForm id={id}>
       {(file) => {
         if (!offerId) return <OfferForm file={file} />
         return (

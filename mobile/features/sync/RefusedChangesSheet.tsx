@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import { Button, Card, Notice, Sheet, Text } from '@/components/ui'
+import { Button, Card, Notice, Sheet, TapShield, Text } from '@/components/ui'
 import { showFailure } from '@/features/saving'
 import { records, type RefusedChange, useRecords } from '@/stores'
 import { describeEdit } from './describeEdit'
@@ -11,6 +11,7 @@ export function RefusedChangesSheet({ onClose }: { onClose: () => void }) {
       {refused.map((change) => (
         <RefusedCard key={change.id} change={change} />
       ))}
+      <TapShield key={refused.length} />
     </Sheet>
   )
 }

@@ -6,8 +6,8 @@ import {
   type TaskItem,
 } from '@agent-deal/shared'
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { Divider, Field, ListRow, MomentInput, Sheet } from '@/components/ui'
+import { Platform, StyleSheet, View } from 'react-native'
+import { Button, Divider, Field, ListRow, MomentInput, Sheet } from '@/components/ui'
 import { spacing } from '@/constants'
 import { saveWithUndo } from '@/features/saving'
 import { useToday } from '@/hooks'
@@ -18,6 +18,7 @@ export function MoveSheet({ item, onClose }: { item: TaskItem; onClose: () => vo
   const { task } = item
   const today = useToday()
   const [typed, setTyped] = useState('')
+  const other = dateField.safeParse(typed).data
 
   const closeAnd = (act: () => void) => () => {
     onClose()
@@ -46,11 +47,13 @@ export function MoveSheet({ item, onClose }: { item: TaskItem; onClose: () => vo
             label="Another date"
             value={typed}
             clearable={false}
-            onChange={(date) =>
-              dateField.safeParse(date).success ? moveTo(date)() : setTyped(date)
-            }
+            // A browser reports each date passed on the way, such as on turning the month.
+            onChange={Platform.OS === 'web' ? setTyped : (date) => moveTo(date)()}
           />
         </Field>
+        {other && (
+          <Button label={`Move to ${dateWithDayOff(other, today)}`} onPress={moveTo(other)} />
+        )}
       </View>
       <Divider />
       <ListRow icon="pencil" title="Edit task" onPress={closeAnd(() => openTask(task))} />
@@ -64,4 +67,6 @@ export function MoveSheet({ item, onClose }: { item: TaskItem; onClose: () => vo
   )
 }
 
-const styles = StyleSheet.create({ otherDate: { padding: spacing.md, paddingTop: spacing.sm } })
+const styles = StyleSheet.create({
+  otherDate: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
+})

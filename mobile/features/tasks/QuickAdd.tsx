@@ -48,7 +48,7 @@ export function QuickAdd({ dealId, confirms }: QuickAddProps) {
   }
 
   function continueInForm() {
-    router.push({
+    router.navigate({
       pathname: '/deals/[id]/tasks/new',
       params: { id: dealId, ...(hasText && { title: typed }), ...(dueOn && { dueOn }) },
     })

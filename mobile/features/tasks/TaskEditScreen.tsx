@@ -9,7 +9,7 @@ type Params = { id: string; taskId?: string; title?: string; dueOn?: string }
 export function TaskEditScreen() {
   const { id, taskId, title = '', dueOn = null } = useLocalSearchParams<Params>()
   return (
-    <WithDeal id={id}>
+    <WithDeal isForm id={id}>
       {(file) =>
         taskId ? (
           <WithRow file={file} kind="tasks" id={taskId}>

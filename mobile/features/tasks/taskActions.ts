@@ -12,7 +12,7 @@ import { router } from 'expo-router'
 import { saveAtOnce, saveWithUndo } from '@/features/saving'
 
 export function openTask({ id, dealId }: Task): void {
-  router.push(`/deals/${dealId}/tasks/${id}`)
+  router.navigate(`/deals/${dealId}/tasks/${id}`)
 }
 
 /** A ticked task leaves its list at once, so a slip of the thumb needs a way back. */

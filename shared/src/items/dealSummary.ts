@@ -15,18 +15,18 @@ import {
 /** What a deal's row shows. */
 export interface DealSummary {
   next: Item | null
-  /** A pressing key date that an earlier item would otherwise hide. */
-  alsoDue: KeyDateItem | null
+  /** The pressing key dates that an earlier item would otherwise hide. */
+  alsoDue: KeyDateItem[]
   /** Under contract, with tasks that wait on a key date that is not set. */
   datesMissing: boolean
 }
 
 export function summarizeDeal(file: DealFile, today: CalendarDate): DealSummary {
   const [next = null, ...rest] = openItemsOf(file)
-  const keyDate = rest.find((item) => item.type === 'keyDate')
+  const keyDates = rest.filter((item) => item.type === 'keyDate')
   return {
     next,
-    alsoDue: keyDate && urgencyOf(keyDate, today) !== 'later' ? keyDate : null,
+    alsoDue: keyDates.filter((item) => urgencyOf(item, today) !== 'later'),
     datesMissing: isUnderContract(file.deal.stage) && openItemsOf(file).some(waitsOnKeyDate),
   }
 }
@@ -69,7 +69,7 @@ export function spokenDeal(file: DealFile, today: CalendarDate): string {
     file.deal.address,
     price !== null && formatMoney(price),
     next && spokenItem(next, today),
-    alsoDue && spokenItem(alsoDue, today),
+    ...alsoDue.map((item) => spokenItem(item, today)),
     datesMissing && 'Dates missing',
   ]
     .filter(Boolean)

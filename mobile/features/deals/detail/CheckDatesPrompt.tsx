@@ -1,4 +1,4 @@
-import { acceptedOfferOf, type DealFile } from '@agent-deal/shared'
+import { acceptedOfferOf, type DealFile, isUnderContract } from '@agent-deal/shared'
 import { useState } from 'react'
 import { Notice } from '@/components/ui'
 import { editDates } from './dealMenu'
@@ -10,6 +10,7 @@ export function CheckDatesPrompt({ file }: { file: DealFile }) {
   // The same offer can be accepted again after Back on market.
   if (acceptedId === undefined && checkedId !== undefined) setCheckedId(undefined)
   if (acceptedId === undefined || acceptedId === checkedId) return null
+  if (!isUnderContract(file.deal.stage)) return null
 
   function check() {
     setCheckedId(acceptedId)

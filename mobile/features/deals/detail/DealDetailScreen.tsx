@@ -1,6 +1,6 @@
-import type { ConfirmedStage, DealFile } from '@agent-deal/shared'
+import { type ConfirmedStage, type DealFile, openItemsOf } from '@agent-deal/shared'
 import { useCallback, useDeferredValue, useState } from 'react'
-import { IconButton, Screen, showMenu } from '@/components/ui'
+import { IconButton, Screen, showMenu, TapShield } from '@/components/ui'
 import { DocumentSection } from '@/features/documents'
 import { LockboxSection } from '@/features/lockbox'
 import { OfferSection } from '@/features/offers'
@@ -49,6 +49,7 @@ function DealDetail({ file }: { file: DealFile }) {
           <DealNote note={file.deal.note} />
         </>
       )}
+      <TapShield checkboxesOnly key={openItemsOf(file).length} />
       {confirming && (
         <StageSheet stage={confirming} file={file} onClose={() => setConfirming(null)} />
       )}

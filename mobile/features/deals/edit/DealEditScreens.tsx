@@ -52,7 +52,7 @@ export function NewDealScreen() {
 
 export function EditDealScreen({ id, datesFirst }: { id: string; datesFirst: boolean }) {
   return (
-    <WithDeal id={id}>
+    <WithDeal isForm id={id}>
       {(file) => <EditDeal key={file.id} file={file} datesFirst={datesFirst} />}
     </WithDeal>
   )
@@ -90,6 +90,7 @@ function EditDeal({ file, datesFirst }: { file: DealFile; datesFirst: boolean })
   }
 
   function leaveDeleted() {
+    form.reset()
     allowLeaving()
     router.dismissTo('/')
   }

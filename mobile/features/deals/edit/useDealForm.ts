@@ -4,6 +4,7 @@ import {
   dealFormInput,
   type DealFormInput,
   dealFormSchema,
+  notFound,
   type DealFormValues,
 } from '@agent-deal/shared'
 import { useMemo } from 'react'
@@ -23,6 +24,8 @@ export function useDealForm(opened: Deal | null, start: DealFormValues) {
   /** False if the changes were not saved, and the form then says why. */
   async function save(changes: Change[]) {
     try {
+      // An edit to a deal that is gone would be read as a new deal.
+      if (opened && !records.store.getState().files.get(opened.id)) throw notFound('deals')
       if (changes.length > 0) await records.save(changes)
       return true
     } catch (error) {

@@ -56,7 +56,9 @@ export const DealRow = memo(function DealRow({ file, today, showStage, reason }:
         </View>
       )}
       {next && <ItemLine item={next} today={today} />}
-      {alsoDue && <ItemLine item={alsoDue} today={today} />}
+      {alsoDue.map((item) => (
+        <ItemLine key={item.keyDate} item={item} today={today} />
+      ))}
       {!next && isOpenStage(deal.stage) && (
         <Text variant="small" tone="secondary" style={styles.item}>
           Nothing due

@@ -1,6 +1,6 @@
 import { countOf, type Task } from '@agent-deal/shared'
 import type { PropsWithChildren } from 'react'
-import { Button, Notice, Sheet, SwitchRow, Text } from '@/components/ui'
+import { Button, Notice, Sheet, SwitchRow, TapShield, Text } from '@/components/ui'
 
 interface FrameProps extends PropsWithChildren {
   title: string
@@ -20,6 +20,7 @@ export function StageSheetFrame(props: FrameProps) {
       {problem && <Notice tone="danger" message={problem} />}
       <Button label={confirmLabel} loading={saving} onPress={onConfirm} />
       <Button label="Cancel" variant="secondary" onPress={props.onClose} />
+      <TapShield />
     </>
   )
   return (
