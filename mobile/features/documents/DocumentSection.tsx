@@ -7,14 +7,16 @@ import {
   shortDate,
 } from '@agent-deal/shared'
 import { router } from 'expo-router'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Card, Divider, ListRow, Section, Text } from '@/components/ui'
 import { spacing } from '@/constants'
+import { whenSame } from '@/features/saving'
 import { useToday } from '@/hooks'
 import { useLocalDocuments } from '@/stores'
 import { UploadChip, UploadFailure } from './UploadStatus'
 
-export function DocumentSection({ file }: { file: DealFile }) {
+export const DocumentSection = memo(function DocumentSection({ file }: { file: DealFile }) {
   const today = useToday()
   const documents = documentsOf(
     file,
@@ -51,6 +53,6 @@ export function DocumentSection({ file }: { file: DealFile }) {
       </Card>
     </Section>
   )
-}
+}, whenSame('documents'))
 
 const styles = StyleSheet.create({ failure: { margin: spacing.sm, marginTop: 0 } })

@@ -7,10 +7,11 @@ import {
   showsOffers,
 } from '@agent-deal/shared'
 import { router } from 'expo-router'
-import { useCallback, useState } from 'react'
+import { memo, useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Card, Section, Text } from '@/components/ui'
 import { spacing } from '@/constants'
+import { whenSame } from '@/features/saving'
 import { useNow, useToday } from '@/hooks'
 import { answerOffer } from './answerOffer'
 import { CounterSheet } from './CounterSheet'
@@ -18,26 +19,29 @@ import { OfferCard } from './OfferCard'
 
 const DOUBLE_TAP_MS = 400
 
-export function OfferSection({ file }: { file: DealFile }) {
-  const [counteringId, setCounteringId] = useState<string | null>(null)
-  if (!showsOffers(file)) return null
-  const countering = counteringId && findRow(file, 'offers', counteringId)
-  const add = () => router.navigate(`/deals/${file.id}/offers/new`)
-  return (
-    <Section title="Offers" action={{ label: '+ Offer', onPress: add }}>
-      {file.offers.length > 0 ? (
-        <RankedOffers file={file} onCounter={setCounteringId} />
-      ) : (
-        <Card>
-          <Text tone="secondary">No offers yet. The best one will show first.</Text>
-        </Card>
-      )}
-      {!!countering && (
-        <CounterSheet file={file} offer={countering} onClose={() => setCounteringId(null)} />
-      )}
-    </Section>
-  )
-}
+export const OfferSection = memo(
+  function OfferSection({ file }: { file: DealFile }) {
+    const [counteringId, setCounteringId] = useState<string | null>(null)
+    if (!showsOffers(file)) return null
+    const countering = counteringId && findRow(file, 'offers', counteringId)
+    const add = () => router.navigate(`/deals/${file.id}/offers/new`)
+    return (
+      <Section title="Offers" action={{ label: '+ Offer', onPress: add }}>
+        {file.offers.length > 0 ? (
+          <RankedOffers file={file} onCounter={setCounteringId} />
+        ) : (
+          <Card>
+            <Text tone="secondary">No offers yet. The best one will show first.</Text>
+          </Card>
+        )}
+        {!!countering && (
+          <CounterSheet file={file} offer={countering} onClose={() => setCounteringId(null)} />
+        )}
+      </Section>
+    )
+  },
+  whenSame('deal', 'offers', 'counters'),
+)
 
 function RankedOffers({ file, onCounter }: { file: DealFile; onCounter: (id: string) => void }) {
   const today = useToday()

@@ -1,6 +1,6 @@
 import { addTask, quickDates, taskFields } from '@agent-deal/shared'
 import { router, useIsFocused } from 'expo-router'
-import { useRef, useState } from 'react'
+import { memo, useRef, useState } from 'react'
 import type { TextInput } from 'react-native'
 import { ChoiceChips, IconButton, Input, Notice, showToast, useLeaveGuard } from '@/components/ui'
 import { useToday } from '@/hooks'
@@ -12,7 +12,7 @@ interface QuickAddProps {
   confirms: boolean
 }
 
-export function QuickAdd({ dealId, confirms }: QuickAddProps) {
+export const QuickAdd = memo(function QuickAdd({ dealId, confirms }: QuickAddProps) {
   const input = useRef<TextInput>(null)
   const [typed, setTyped] = useState('')
   // By its label, so that "Today" still means today after midnight.
@@ -99,4 +99,4 @@ export function QuickAdd({ dealId, confirms }: QuickAddProps) {
       )}
     </>
   )
-}
+})

@@ -17,6 +17,11 @@ const contentsOf = perFile(({ deal, tasks }) =>
   foldText([deal.note, ...tasks.map(({ title }) => title)].join('\n')),
 )
 
+/** Folds every deal's text ahead of the first query. */
+export function prepareSearch(files: readonly DealFile[]): void {
+  for (const file of files) for (const fold of [placeOf, contentsOf]) fold(file)
+}
+
 /**
  * The deals that hold every word of the query in their address, city, note or task titles. Those
  * found by their place come first; otherwise the files keep their order.
@@ -38,6 +43,7 @@ export function searchDeals(files: readonly DealFile[], query: string): DealMatc
 
 /** The task or the part of the note that holds most of the words. Null for a match by place. */
 export function matchReason({ file, elsewhere }: DealMatch): MatchReason | null {
+  if (elsewhere.length === 0) return null
   const candidates: MatchReason[] = [
     ...file.tasks.map(({ title }) => ({ source: 'Task' as const, text: title })),
     ...file.deal.note.split('\n').map((text) => ({ source: 'Note' as const, text })),

@@ -1,6 +1,7 @@
 import {
   type CalendarDate,
   daysToClosing,
+  type Deal,
   type DealFile,
   describeCountdown,
   formatMoney,
@@ -37,26 +38,31 @@ function figuresOf({ deal, tasks }: DealFile, today: CalendarDate): Figure[] {
   return figures.filter((figure) => figure !== false)
 }
 
-export const DealHero = memo(function DealHero({ file }: { file: DealFile }) {
-  const { address, city, stage } = file.deal
+export function DealHero({ file }: { file: DealFile }) {
   const figures = figuresOf(file, useToday())
   return (
     <>
-      <View style={styles.hero}>
-        <Text variant={address.length > LONG_ADDRESS ? 'title' : 'hero'} role="heading" selectable>
-          {address}
-        </Text>
-        <View style={styles.byline}>
-          <StageChip stage={stage} />
-          {city !== '' && (
-            <Text tone="secondary" style={styles.city}>
-              {city}
-            </Text>
-          )}
-        </View>
-      </View>
+      <Place deal={file.deal} />
       {figures.length > 0 && <Figures figures={figures} />}
     </>
+  )
+}
+
+const Place = memo(function Place({ deal: { address, city, stage } }: { deal: Deal }) {
+  return (
+    <View style={styles.hero}>
+      <Text variant={address.length > LONG_ADDRESS ? 'title' : 'hero'} role="heading" selectable>
+        {address}
+      </Text>
+      <View style={styles.byline}>
+        <StageChip stage={stage} />
+        {city !== '' && (
+          <Text tone="secondary" style={styles.city}>
+            {city}
+          </Text>
+        )}
+      </View>
+    </View>
   )
 })
 

@@ -22,7 +22,7 @@ import { memo, type PropsWithChildren } from 'react'
 import { View } from 'react-native'
 import { Card, Checkbox, Chip, ListRow, Section, Text, themed, Touchable } from '@/components/ui'
 import { sizes, spacing } from '@/constants'
-import { saveAtOnce } from '@/features/saving'
+import { saveAtOnce, whenSame } from '@/features/saving'
 import { DueChip } from '@/features/tasks'
 import { useToday } from '@/hooks'
 import { editDates, shareDates } from './dealMenu'
@@ -79,7 +79,7 @@ export const Timeline = memo(function Timeline({ file, onTickClosing }: Timeline
       </Card>
     </Section>
   )
-})
+}, whenSame('deal'))
 
 /** A row with its stretch of the line that joins the dates. */
 function Stop({ first, last, children }: PropsWithChildren<{ first: boolean; last: boolean }>) {

@@ -8,14 +8,15 @@ import {
   stageSegments,
 } from '@agent-deal/shared'
 import { router } from 'expo-router'
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Button, EmptyState, IconButton, Input, Screen, Segments } from '@/components/ui'
+import { Button, EmptyState, IconButton, Screen, Segments } from '@/components/ui'
 import { spacing } from '@/constants'
 import { useToday } from '@/hooks'
 import { useRecords } from '@/stores'
 import { useDealsView } from '../dealsView'
 import { DealList } from './DealList'
+import { SearchBox } from './SearchBox'
 
 const SEGMENT_LABELS: Record<OpenStage, string> = {
   listing: 'Listings',
@@ -34,10 +35,33 @@ const NO_FILES: readonly DealFile[] = []
 const addDeal = () => router.navigate('/deals/new')
 
 export function DealsScreen() {
+  return (
+    <Screen
+      title="Deals"
+      scroll={false}
+      actions={
+        <>
+          <Button
+            small
+            variant="ghost"
+            label="Past deals"
+            style={styles.past}
+            onPress={() => router.navigate('/deals/past')}
+          />
+          <IconButton filled icon="plus" label="Add deal" onPress={addDeal} />
+        </>
+      }
+    >
+      <ChosenDeals />
+    </Screen>
+  )
+}
+
+/** The deals of one stage, or those that match the search. */
+function ChosenDeals() {
   const today = useToday()
   const segment = useDealsView((view) => view.segment)
-  const [typed, setTyped] = useState('')
-  const query = useDeferredValue(typed)
+  const [query, setQuery] = useState('')
   const searching = searchWords(query).length > 0
   const active = useRecords((state) => state.files.active())
   const searched = useRecords((state) => (searching ? state.files.all() : NO_FILES))
@@ -73,45 +97,9 @@ export function DealsScreen() {
   )
 
   return (
-    <Screen
-      title="Deals"
-      scroll={false}
-      actions={
-        <>
-          <Button
-            small
-            variant="ghost"
-            label="Past deals"
-            style={styles.past}
-            onPress={() => router.navigate('/deals/past')}
-          />
-          <IconButton filled icon="plus" label="Add deal" onPress={addDeal} />
-        </>
-      }
-    >
+    <>
       <View style={styles.controls}>
-        <Input
-          label="Search deals"
-          icon="search"
-          placeholder="Search all deals"
-          inputMode="search"
-          enterKeyHint="search"
-          autoCapitalize="none"
-          autoCorrect={false}
-          maxLength={200}
-          value={typed}
-          onChangeText={setTyped}
-          trailing={
-            typed !== '' && (
-              <IconButton
-                icon="x"
-                label="Clear search"
-                tone="secondary"
-                onPress={() => setTyped('')}
-              />
-            )
-          }
-        />
+        <SearchBox onQuery={setQuery} />
         {!searching && (
           <Segments
             label="Stage"
@@ -127,7 +115,7 @@ export function DealsScreen() {
         showStage={searching}
         empty={empty}
       />
-    </Screen>
+    </>
   )
 }
 
