@@ -205,3 +205,23 @@ test('a mistyped address or a cut-off link leads back to the app', async ({ page
   await button(page, 'Go to the app').click()
   await expect(heading(page, 'Sign in')).toBeVisible()
 })
+
+test('signing out warns of a refused change that is still waiting', async ({
+  page,
+  agent,
+  seed,
+}) => {
+  const deal = await seed.deal()
+  await signIn(page, agent)
+  await button(page, /^12 Oak St/).click()
+  await goOffline(page)
+  await field(page, 'New task').fill('Call')
+  await field(page, 'New task').press('Enter')
+  await button(page, 'Back').click()
+  await agent.api.delete(`/deals/${deal.id}`)
+  await goOnline(page)
+  await expect(button(page, 'Review')).toBeVisible()
+  await page.getByRole('tab', { name: 'Settings' }).click()
+  await button(page, 'Sign out').click()
+  await expect(page.getByText(/Tap Review first/)).toBeVisible()
+})

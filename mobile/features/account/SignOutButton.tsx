@@ -15,11 +15,18 @@ async function signOut() {
   records.endHolds()
   if (describeUnsentWork() && !records.store.getState().problem) await records.sync()
   const unsent = describeUnsentWork()
+  const refused = records.store.getState().refused.length
+  const warnings = [
+    unsent &&
+      `Not sent yet: ${unsent}. Signing out clears this device, so connect and let it sync first to keep that work.`,
+    refused > 0 &&
+      `${countOf(refused, 'change')} couldn't be saved. Tap Review first to see what you typed.`,
+  ].filter(Boolean)
   const agreed =
-    !unsent ||
+    warnings.length === 0 ||
     (await confirm({
       title: 'Sign out and lose unsent work?',
-      message: `Not sent yet: ${unsent}. Signing out clears this device, so connect and let it sync first to keep that work.`,
+      message: warnings.join(' '),
       confirmLabel: 'Sign out anyway',
       cancelLabel: 'Stay signed in',
       destructive: true,
