@@ -7,6 +7,7 @@ import {
   moveStage,
   putDeal,
   putTask,
+  tickDeadline,
 } from '@agent-deal/shared'
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { ok, startTestServer, type TestServer, type TestUser } from '../../backend/test/support'
@@ -215,6 +216,19 @@ describe('two devices', () => {
     await phone.sync()
     expect(phone.state).toMatchObject({ problem: null, unsentCount: 0 })
     expect(phone.file(dealId).tasks).toMatchObject([{ title: 'Renamed', note: 'Noted' }])
+  })
+
+  test('a tick made offline does not hide a deadline that was extended meanwhile', async () => {
+    await phone.save(putDeal(dealId, { inspectionBy: '2027-03-10' }))
+    await syncBoth()
+    await phone.save(putDeal(dealId, { inspectionBy: '2027-03-17' }))
+    await tablet.save(tickDeadline(tablet.file(dealId).deal, 'inspectionBy', true))
+    await syncBoth()
+    expect(phone.file(dealId).deal).toMatchObject({
+      inspectionBy: '2027-03-17',
+      inspectionMet: false,
+    })
+    expect(tablet.state.refused[0]?.message).toContain('moved to March 17, 2027')
   })
 
   test('a first pull of several pages arrives whole', async () => {

@@ -19,6 +19,7 @@ import {
   putTask,
   reopenOffer,
   STAGE_MOVES,
+  tickDeadline,
   tickTask,
 } from '@agent-deal/shared'
 import type { Chance } from './chance'
@@ -62,7 +63,7 @@ export function randomChanges(chance: Chance, files: readonly DealFile[]): Chang
     putDeal(file.id, { city: text() }),
     putDeal(file.id, { city: text(), note: text() }),
     putDeal(file.id, { [pick(KEY_DATES)!]: percent(85) ? date() : null }),
-    putDeal(file.id, { inspectionMet: !file.deal.inspectionMet }),
+    tickDeadline(file.deal, 'inspectionBy', !file.deal.inspectionMet),
     stage && moveStage(file, stage, closing),
     percent(20) && deleteDeal(file.id),
     child && deleteChild(childKind, child),

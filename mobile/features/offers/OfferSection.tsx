@@ -9,15 +9,13 @@ import {
 import { router } from 'expo-router'
 import { memo, useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Card, Section, Text } from '@/components/ui'
+import { Card, Section, TapShield, Text } from '@/components/ui'
 import { spacing } from '@/constants'
 import { whenSame } from '@/features/saving'
 import { useNow, useToday } from '@/hooks'
 import { answerOffer } from './answerOffer'
 import { CounterSheet } from './CounterSheet'
 import { OfferCard } from './OfferCard'
-
-const DOUBLE_TAP_MS = 400
 
 export const OfferSection = memo(
   function OfferSection({ file }: { file: DealFile }) {
@@ -45,20 +43,17 @@ export const OfferSection = memo(
 
 function RankedOffers({ file, onCounter }: { file: DealFile; onCounter: (id: string) => void }) {
   const today = useToday()
-  // An answer reorders the cards, so a double tap would land on another offer's button.
-  const [settling, setSettling] = useState(false)
+  const ranked = rankOffers(file.offers, useNow())
   const act = useCallback(
     (action: OfferAction, offer: Offer) => {
-      if (action === 'counter') return onCounter(offer.id)
-      answerOffer(action, offer, today)
-      setSettling(true)
-      setTimeout(() => setSettling(false), DOUBLE_TAP_MS)
+      if (action === 'counter') onCounter(offer.id)
+      else answerOffer(action, offer, today)
     },
     [onCounter, today],
   )
   return (
     <View style={styles.cards}>
-      {rankOffers(file.offers, useNow()).map(({ offer, status }) => (
+      {ranked.map(({ offer, status }) => (
         <OfferCard
           key={offer.id}
           offer={offer}
@@ -68,7 +63,7 @@ function RankedOffers({ file, onCounter }: { file: DealFile; onCounter: (id: str
           onAction={act}
         />
       ))}
-      {settling && <View style={StyleSheet.absoluteFill} />}
+      <TapShield key={ranked.map(({ offer, status }) => offer.id + status).join()} />
     </View>
   )
 }

@@ -86,7 +86,14 @@ export const seenStateField = bodyObject({
 
 export type SeenState = z.infer<typeof seenStateField>
 
-export const dealPatchSchema = bodyObject({ ...dealFields, from: seenStateField }).partial()
+/** With a met tick: the deadline's date as the agent saw it. A tick on another date is refused. */
+const metDatesField = bodyObject({ inspectionBy: dateField, financingBy: dateField }).partial()
+
+export const dealPatchSchema = bodyObject({
+  ...dealFields,
+  from: seenStateField,
+  metDates: metDatesField,
+}).partial()
 
 export type DealPatch = z.infer<typeof dealPatchSchema>
 

@@ -21,7 +21,8 @@ export function moveStage(
 }
 
 export function tickDeadline(deal: Deal, deadline: Deadline, met: boolean): Change {
-  return putDeal(deal.id, { [DEADLINE_TICKS[deadline]]: met })
+  const seen = met && deal[deadline] && { metDates: { [deadline]: deal[deadline] } }
+  return putDeal(deal.id, { [DEADLINE_TICKS[deadline]]: met, ...seen })
 }
 
 /** The fields that a form changed. A stage change goes separately, through `moveStage`. */
@@ -34,6 +35,9 @@ export function changedDealFields(
   for (const deadline of DEADLINES) {
     const tick = DEADLINE_TICKS[deadline]
     if (deadline in changed && values[tick]) changed[tick] = true
+    else if (changed[tick] && opened[deadline]) {
+      changed.metDates = { ...changed.metDates, [deadline]: opened[deadline] }
+    }
   }
   return changed
 }

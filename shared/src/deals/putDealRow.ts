@@ -1,5 +1,5 @@
 import { invalidField, invalidInput, RefusalError } from '../api/refusal'
-import { DEADLINE_TICKS, DEADLINES } from '../dates'
+import { DEADLINE_TICKS, DEADLINES, fullDate, KEY_DATE_NOUNS } from '../dates'
 import type { FileTransaction } from '../edits/FileTransaction'
 import { type Deal, DEAL_DEFAULTS, type DealPatch, dealProblems, type SeenState } from './deal'
 import { acceptedOfferOf } from './dealFile'
@@ -16,9 +16,10 @@ const NO_CONTRACT = {
 } as const
 
 export function putDealRow(tx: FileTransaction, id: string, patch: DealPatch): void {
-  const { stage, from, ...fields } = patch
+  const { stage, from, metDates, ...fields } = patch
   const before = tx.file.deal ?? startDeal(tx, id, stage)
   tx.merge('deals', id, fields)
+  requireSeenDates(tx.deal, metDates)
   settleTicks(tx, before, fields)
   if (stage !== undefined && (from || stage !== before.stage)) decideStage(tx, stage, patch)
   requireValidDeal(tx)
@@ -30,6 +31,16 @@ function startDeal(tx: FileTransaction, id: string, stage: Stage = 'listing'): D
   }
   tx.insert('deals', { id, ownerId: tx.ownerId, ...DEAL_DEFAULTS, stage, updatedAt: tx.stamp })
   return tx.deal
+}
+
+/** Otherwise a tick made offline would hide a deadline that was extended meanwhile. */
+function requireSeenDates(deal: Deal, seen: DealPatch['metDates'] = {}) {
+  for (const deadline of DEADLINES) {
+    const date = deal[deadline]
+    if (seen[deadline] === undefined || date === null || date === seen[deadline]) continue
+    const message = `The ${KEY_DATE_NOUNS[deadline]} was moved to ${fullDate(date)} on another device.`
+    throw new RefusalError('conflict', message)
+  }
 }
 
 /** A tick belongs to one date: a moved deadline is open again, and no date means no tick. */
