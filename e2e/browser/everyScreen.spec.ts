@@ -168,3 +168,29 @@ for (const { width, height, colorScheme, largeText } of VIEWS) {
     })
   })
 }
+
+test('the keyboard alone works a list, in the order that it shows', async ({
+  page,
+  agent,
+  seed,
+}) => {
+  const deal = await seed.deal()
+  for (const days of [2, 3])
+    await seed.task(deal, { title: `In ${days}`, dueOn: daysFromToday(days) })
+  await signIn(page, agent)
+  await page.getByRole('tab', { name: /Agenda/ }).press('Enter')
+  await expect(page.getByRole('checkbox', { name: 'In 3' })).toBeVisible()
+  // These arrive after the others, but belong above them.
+  for (const days of [0, 1])
+    await seed.task(deal, { title: `In ${days}`, dueOn: daysFromToday(days) })
+  await goOffline(page)
+  await goOnline(page)
+
+  await page.getByRole('checkbox', { name: 'In 0' }).focus()
+  for (const days of [1, 2, 3]) {
+    for (let control = 0; control < 3; control++) await page.keyboard.press('Tab')
+    await expect(page.getByRole('checkbox', { name: `In ${days}` })).toBeFocused()
+  }
+  await page.keyboard.press('Space')
+  await expect(page.getByRole('status')).toContainText('Done: In 3')
+})

@@ -26,6 +26,9 @@
           background: #000;
         }
       }
+      div:has(> [data-list-cell]) {
+        reading-flow: source-order;
+      }
     </style>
   </head>
   <body>

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View, type ViewProps } from 'react-native'
 import { radius, spacing } from '@/constants'
 import { themed } from './theme'
@@ -12,9 +13,9 @@ export function Card({ flush, style, ...props }: CardProps) {
   return <View {...props} style={[styles.card, flush ? styles.flush : styles.padded, style]} />
 }
 
-export function Divider() {
+export const Divider = memo(function Divider() {
   return <View style={useCardStyles().divider} />
-}
+})
 
 /** `card` is also for a `Touchable` that is a card, which saves a view in long lists. */
 export const useCardStyles = themed((colors) => ({

@@ -42,7 +42,7 @@ export function AgendaScreen() {
   return (
     <Screen title="Agenda" scroll={false}>
       <FlashList
-        {...useRecordListProps()}
+        {...useRecordListProps<AgendaRow>()}
         data={rows}
         keyExtractor={keyOf}
         getItemType={typeOf}

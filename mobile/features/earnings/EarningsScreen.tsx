@@ -52,14 +52,14 @@ export function EarningsScreen() {
       </View>
       {/* Figures from only part of the deals would be wrong. */}
       <OnceKnown>
-        <YearList key={year} year={year} today={today} />
+        <YearList year={year} today={today} />
       </OnceKnown>
     </Screen>
   )
 }
 
 function YearList({ year, today }: { year: number; today: string }) {
-  const listProps = useRecordListProps()
+  const listProps = useRecordListProps<Entry>(year)
   const files = useRecords((state) => state.files.all())
   const user = useSession((state) => state.user)
   const brokerage = useSession((state) => state.brokerage)

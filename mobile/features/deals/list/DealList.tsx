@@ -1,6 +1,6 @@
 import { type DealFile, type DealMatch, matchReason } from '@agent-deal/shared'
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { type ReactElement, useCallback, useEffect, useRef } from 'react'
+import { FlashList } from '@shopify/flash-list'
+import { type ReactElement, useCallback } from 'react'
 import { OnceKnown, useRecordListProps } from '@/features/saving'
 import { useToday } from '@/hooks'
 import { DealRow } from './DealRow'
@@ -20,13 +20,6 @@ const keyOf = (entry: Entry) => fileOf(entry).id
 
 export function DealList({ entries, showing, showStage, empty }: DealListProps) {
   const today = useToday()
-  const list = useRef<FlashListRef<Entry>>(null)
-  const shown = useRef(showing)
-
-  useEffect(() => {
-    if (shown.current !== showing) list.current?.scrollToOffset({ offset: 0, animated: false })
-    shown.current = showing
-  }, [showing])
 
   const renderItem = useCallback(
     ({ item }: { item: Entry }) => (
@@ -42,8 +35,7 @@ export function DealList({ entries, showing, showStage, empty }: DealListProps) 
 
   return (
     <FlashList
-      {...useRecordListProps()}
-      ref={list}
+      {...useRecordListProps<Entry>(showing)}
       data={entries}
       keyExtractor={keyOf}
       renderItem={renderItem}
