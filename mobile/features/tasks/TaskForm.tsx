@@ -16,6 +16,7 @@ import {
   goBack,
   IconButton,
   Notice,
+  submitWith,
   Text,
   TextField,
   useLeaveGuard,
@@ -61,14 +62,7 @@ export function TaskForm({ file, draft, opened }: TaskFormProps) {
     if (dropsRule) await holdForUndo(taskMove(current, dueOn, today))
   }
 
-  const save = form.handleSubmit(async (values) => {
-    try {
-      await store(values)
-      leave()
-    } catch (failure) {
-      form.setError('root', { message: (failure as Error).message })
-    }
-  })
+  const save = submitWith(form, (values) => store(values).then(leave))
 
   return (
     <FormScreen
