@@ -68,10 +68,14 @@ test('moving the closing by a week moves its undone tasks, as one edit', async (
   await seed.task(deal, { title: 'Survey', ...following('acceptedOn', 30) })
   await seed.task(deal, { title: 'Movers', dueOn: '2027-03-29' })
   await seed.deal({ address: '7 Elm Ct', stage: 'contract', closingOn: '2027-03-23' })
-  const { addresses, button, group, input, row, segment } = dealScreens(page)
+  const { addresses, agendaTitles, button, group, input, row, segment } = dealScreens(page)
+  const openTab = (name: RegExp) => page.getByRole('tab', { name }).click()
   await signInAt(page, agent)
   await segment('Contracts').click()
   await expect.poll(addresses).toEqual(['12 Oak St', '7 Elm Ct'])
+  await openTab(/Agenda/)
+  await expect.poll(agendaTitles).toEqual(['Utilities', 'Closing', 'Closing', 'Movers', 'Survey'])
+  await openTab(/Deals/)
   await goOffline(page)
 
   await row('12 Oak St').click()
@@ -91,6 +95,8 @@ test('moving the closing by a week moves its undone tasks, as one edit', async (
   }
   await button('Back').click()
   await expect.poll(addresses).toEqual(['7 Elm Ct', '12 Oak St'])
+  await openTab(/Agenda/)
+  await expect.poll(agendaTitles).toEqual(['Closing', 'Utilities', 'Movers', 'Survey', 'Closing'])
 
   const sent: unknown[] = []
   page.on('request', (request) => {

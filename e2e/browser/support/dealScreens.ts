@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 import { type Account, signIn } from './actions'
 
 /** Wednesday, March 10, 2027, in every zone that these tests use. */
@@ -31,16 +31,20 @@ export function dealScreens(page: Page) {
       page.getByText(text, { exact: true }).filter({ visible: true }),
     segment: (name: string) => page.getByRole('tab', { name: new RegExp(`^${name}, \\d`) }),
     row: (address: string) => button(new RegExp(`^${address}(,|$)`)),
-    /** The addresses in the list, from top to bottom. A recycled row's place is not its order. */
-    addresses: () =>
-      button(/^\d+ [A-Z]/).evaluateAll((rows) =>
-        rows
-          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-          .map((row) => row.ariaLabel?.split(',')[0]),
-      ),
+    addresses: () => topToBottom(button(/^\d+ [A-Z]/)),
+    agendaTitles: () => topToBottom(page.getByRole('checkbox')),
     async choose(action: string) {
       await button('Deal menu').click()
       await inSheet(action).click()
     },
   }
+}
+
+/** The start of each row's name. A recycled row's place in the document is not its order. */
+function topToBottom(rows: Locator) {
+  return rows.evaluateAll((found) =>
+    found
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map((row) => row.ariaLabel?.split(',')[0]),
+  )
 }

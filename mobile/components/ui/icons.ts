@@ -1,7 +1,5 @@
 // One import for each icon, since Lucide's root would add all of them to the bundle.
 export { default as arrowRight } from 'lucide-react-native/icons/arrow-right'
-export { default as banknote } from 'lucide-react-native/icons/banknote'
-export { default as bell } from 'lucide-react-native/icons/bell'
 export { default as building } from 'lucide-react-native/icons/building-2'
 export { default as calendar } from 'lucide-react-native/icons/calendar'
 export { default as calendarCheck } from 'lucide-react-native/icons/calendar-check'

@@ -63,9 +63,6 @@ export const DateField = momentField('date')
 /** Holds an ISO instant or '', shown in the device's zone. */
 export const DateTimeField = momentField('datetime')
 
-/** Holds `HH:mm` or ''. */
-export const TimeField = momentField('time')
-
 export function ChoiceField<Typed extends FieldValues, Parsed>(
   props: BoundProps<Typed, Parsed> & { choices: readonly Choice<string>[]; multiple?: boolean },
 ) {
