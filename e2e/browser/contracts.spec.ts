@@ -239,3 +239,22 @@ test('a withdrawn deal no longer asks for its contract dates', async ({ page, ag
   await inSheet('Withdraw').click()
   await expect(button('Check dates')).toBeHidden()
 })
+
+test('a count of days typed the moment its box is tapped keeps every digit', async ({
+  page,
+  agent,
+  seed,
+}) => {
+  const deal = await seed.deal({ stage: 'contract', acceptedOn: '2027-03-10' })
+  const { input } = dealScreens(page)
+  await signInAt(page, agent)
+  await page.goto(`/deals/${deal.id}/edit`)
+  const days = input('Days from acceptance to inspection deadline')
+  await days.evaluate(async (box: HTMLInputElement) => {
+    box.focus()
+    document.execCommand('insertText', false, '1')
+    await new Promise((resolve) => setTimeout(resolve, 50))
+    document.execCommand('insertText', false, '0')
+  })
+  await expect(input('Inspection deadline')).toHaveValue('2027-03-20')
+})

@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react'
-import { TextInput, type TextInputProps, View } from 'react-native'
+import { Platform, TextInput, type TextInputProps, View } from 'react-native'
 import { IconButton } from '../Button'
 import { Icon, type IconName } from '../Icon'
 import { Text } from '../Text'
@@ -50,6 +50,8 @@ export function Input({ label, kind = 'text', icon, trailing, invalid, ...props 
         placeholderTextColor={colors.secondary}
         {...KINDS[kind]}
         {...props}
+        // The browser build selects a moment after focus, which would swallow a quick first key.
+        selectTextOnFocus={props.selectTextOnFocus && Platform.OS !== 'web'}
         style={[styles.input, kind === 'multiline' && styles.multiline]}
         onFocus={(event) => {
           setFocused(true)
